@@ -1,0 +1,3 @@
+export interface AccountCallables {
+  deleteAccount: { request: object; response: object };
+}

@@ -1,0 +1,3 @@
+export interface ModerationCallables {
+  flagReport: { request: { reportId: string; flagReason?: string }; response: object };
+}
