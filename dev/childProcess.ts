@@ -1,0 +1,54 @@
+import { spawn } from 'node:child_process';
+import { createWriteStream } from 'node:fs';
+
+interface ServerProcessOptions {
+  command: string;
+  args: string[];
+  cwd?: string;
+  env: Record<string, string>;
+  /** The process is ready once its output matches. */
+  readyPattern: RegExp;
+  logFile: string;
+}
+
+export interface RunningServer {
+  stop(): Promise<void>;
+}
+
+/** Starts a long-running command. Rejects with its output if it exits before it is ready. */
+export async function startServerProcess(options: ServerProcessOptions): Promise<RunningServer> {
+  const { command, args, cwd, env, readyPattern, logFile } = options;
+  // In its own process group the child receives one SIGINT, from `stop`. A second one, from the
+  // terminal, would make the Firebase CLI exit without stopping the Firestore emulator.
+  const child = spawn(command, args, { cwd, env: { ...process.env, ...env }, detached: true });
+  const exited = new Promise<void>((resolve) => child.once('exit', () => resolve()));
+  const interrupt = (): boolean => child.kill('SIGINT');
+  process.once('exit', interrupt);
+
+  const log = createWriteStream(logFile);
+  await new Promise<void>((resolve, reject) => {
+    let startupOutput = '';
+    let isReady = false;
+    function handleOutput(chunk: Buffer): void {
+      log.write(chunk);
+      if (isReady) return;
+      startupOutput += chunk.toString();
+      isReady = readyPattern.test(startupOutput);
+      if (isReady) resolve();
+    }
+    child.stdout.on('data', handleOutput);
+    child.stderr.on('data', handleOutput);
+    child.once('error', (error) => reject(new Error(`Cannot start ${command}: ${error.message}`)));
+    child.once('exit', (code) =>
+      reject(new Error(`${command} exited with code ${code}:\n${startupOutput}`)),
+    );
+  });
+
+  return {
+    async stop() {
+      process.off('exit', interrupt);
+      interrupt();
+      await exited;
+    },
+  };
+}

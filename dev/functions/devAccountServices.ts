@@ -1,0 +1,5 @@
+import type { AccountServices } from '@functions/accounts/accountServices';
+
+export function createDevAccountServices(): AccountServices {
+  return {};
+}

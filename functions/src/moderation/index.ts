@@ -1,0 +1,5 @@
+import type { ServerContext } from '@functions/core/context';
+
+export function createModerationFunctions(context: ServerContext): object {
+  return {};
+}
