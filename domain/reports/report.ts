@@ -2,11 +2,14 @@ import * as z from 'zod';
 
 import { documentIdSchema } from '@domain/documentId';
 import { latitudeSchema, longitudeSchema } from '@domain/geo/coordinates';
+import { MINUTE_MS } from '@domain/time';
 
 /** The largest wait; it means "60 or more". */
 export const MAX_WAIT_MINUTES = 60;
 export const MAX_VEHICLE_COUNT = 100;
 export const MAX_NOTE_LENGTH = 140;
+/** A submission with a larger `ageMs` is rejected as `expired`. */
+export const MAX_REPORT_AGE_MS = 10 * MINUTE_MS;
 
 export const PRESSURES = ['normal', 'low'] as const;
 export const PUMP_STATUSES = ['open', 'closed', 'no_gas'] as const;

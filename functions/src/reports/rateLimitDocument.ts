@@ -1,0 +1,18 @@
+import type { DocumentReference, Timestamp } from 'firebase-admin/firestore';
+
+import type { RateLimitEntry } from '@domain/reports/rateLimit';
+import type { ServerContext } from '@functions/core/context';
+import { getCollection } from '@functions/core/documents';
+
+interface RateLimitDocument {
+  entries: RateLimitEntry[];
+  /** The TTL policy in `firestore.indexes.json` deletes the document after this time. */
+  expiresAt: Timestamp;
+}
+
+export function getRateLimitReference(
+  context: ServerContext,
+  userId: string,
+): DocumentReference<RateLimitDocument> {
+  return getCollection<RateLimitDocument>(context.firestore, 'reportRateLimits').doc(userId);
+}

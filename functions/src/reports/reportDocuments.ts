@@ -1,0 +1,48 @@
+import type { Query, QueryDocumentSnapshot, UpdateData } from 'firebase-admin/firestore';
+
+import type { WaitReport } from '@domain/reports/report';
+import type { ServerContext } from '@functions/core/context';
+import type { ReportDocument } from '@functions/core/documents';
+import { readQueryPages } from '@functions/core/queryPages';
+
+export function toWaitReport(snapshot: QueryDocumentSnapshot<ReportDocument>): WaitReport {
+  const document = snapshot.data();
+  return {
+    id: snapshot.id,
+    stationId: document.stationId,
+    userId: document.userId,
+    waitMinutes: document.waitMinutes,
+    vehicleCount: document.vehicleCount,
+    pressure: document.pressure,
+    pumpStatus: document.pumpStatus,
+    note: document.note,
+    state: document.state,
+    createdAt: document.createdAt.toMillis(),
+  };
+}
+
+/** The accepted reports of one station, newest first. */
+export function queryAcceptedReports(
+  context: ServerContext,
+  stationId: string,
+): Query<ReportDocument> {
+  return context.collections.waitReports
+    .where('stationId', '==', stationId)
+    .where('state', '==', 'accepted')
+    .orderBy('createdAt', 'desc');
+}
+
+/** Applies `update` to every result of `query`, one batch a page. Returns the report count. */
+export async function updateReports(
+  query: Query<ReportDocument>,
+  update: UpdateData<ReportDocument>,
+): Promise<number> {
+  let reportCount = 0;
+  for await (const page of readQueryPages(query)) {
+    const batch = query.firestore.batch();
+    page.forEach((report) => batch.update(report.ref, update));
+    await batch.commit();
+    reportCount += page.size;
+  }
+  return reportCount;
+}
