@@ -1,0 +1,78 @@
+/** Each corridor lists the towns along one road, by their names in the town table. */
+export const CORRIDORS_BY_HIGHWAY: Record<string, string[][]> = {
+  trunk: [
+    ['Ahmedabad', 'Kheda', 'Nadiad', 'Anand', 'Vadodara', 'Karjan', 'Bharuch'],
+    ['Bharuch', 'Ankleshwar', 'Kamrej', 'Navsari', 'Chikhli', 'Valsad', 'Vapi'],
+    ['Kamrej', 'Surat', 'Bardoli', 'Vyara'],
+    ['Ahmedabad', 'Bavla', 'Bagodara', 'Limbdi', 'Chotila', 'Rajkot'],
+    ['Rajkot', 'Dhrol', 'Jamnagar', 'Khambhalia', 'Bhatiya', 'Dwarka'],
+    ['Rajkot', 'Gondal', 'Virpur', 'Jetpur', 'Junagadh', 'Keshod', 'Veraval', 'Somnath'],
+    ['Jetpur', 'Dhoraji', 'Upleta', 'Kutiyana', 'Porbandar'],
+    ['Somnath', 'Kodinar', 'Una', 'Rajula', 'Mahuva', 'Talaja', 'Bhavnagar'],
+    ['Ahmedabad', 'Sanand', 'Viramgam', 'Dhrangadhra', 'Halvad', 'Maliya', 'Samakhiali'],
+    ['Samakhiali', 'Bhachau', 'Gandhidham', 'Anjar', 'Bhuj'],
+    ['Chotila', 'Wankaner', 'Morbi', 'Maliya'],
+    ['Ahmedabad', 'Kalol', 'Mehsana', 'Unjha', 'Sidhpur', 'Palanpur'],
+    ['Palanpur', 'Deesa', 'Radhanpur', 'Samakhiali'],
+    ['Ahmedabad', 'Gandhinagar', 'Himatnagar', 'Shamlaji'],
+    ['Ahmedabad', 'Dakor', 'Godhra', 'Dahod'],
+    ['Bagodara', 'Tarapur', 'Borsad', 'Vadodara', 'Halol', 'Godhra'],
+  ],
+  primary: [
+    ['Bavla', 'Dholka', 'Kheda'],
+    ['Dholka', 'Lothal', 'Dholera', 'Bhavnagar'],
+    ['Lothal', 'Bagodara', 'Dhandhuka', 'Barwala', 'Vallabhipur', 'Bhavnagar'],
+    ['Barwala', 'Salangpur', 'Botad', 'Jasdan', 'Gondal'],
+    ['Rajkot', 'Jasdan', 'Babra', 'Bhavnagar', 'Palitana', 'Talaja'],
+    ['Babra', 'Amreli', 'Savarkundla', 'Mahuva'],
+    ['Jetpur', 'Amreli', 'Palitana'],
+    ['Dholera', 'Dhandhuka', 'Limbdi', 'Surendranagar', 'Dhrangadhra'],
+    ['Surendranagar', 'Viramgam', 'Becharaji', 'Modhera', 'Patan', 'Deesa', 'Tharad', 'Radhanpur'],
+    ['Okha', 'Dwarka', 'Porbandar', 'Mangrol', 'Veraval'],
+    ['Porbandar', 'Khambhalia'],
+    ['Dhoraji', 'Junagadh', 'Sasan Gir', 'Talala', 'Veraval'],
+    ['Rajkot', 'Morbi', 'Dhrol'],
+    ['Morbi', 'Halvad'],
+    ['Anjar', 'Mundra', 'Mandvi', 'Bhuj', 'Nakhatrana'],
+    ['Radhanpur', 'Patan', 'Unjha'],
+    ['Kalol', 'Kadi', 'Becharaji'],
+    ['Modhera', 'Mehsana', 'Visnagar', 'Vadnagar', 'Idar'],
+    ['Himatnagar', 'Idar', 'Khedbrahma', 'Ambaji', 'Palanpur'],
+    ['Visnagar', 'Himatnagar'],
+    ['Ahmedabad', 'Dehgam', 'Modasa'],
+    ['Shamlaji', 'Modasa', 'Lunawada', 'Godhra'],
+    ['Modasa', 'Kapadvanj', 'Dakor', 'Nadiad', 'Tarapur', 'Khambhat', 'Borsad', 'Anand', 'Dakor'],
+    ['Halol', 'Pavagadh', 'Bodeli', 'Chhota Udepur', 'Dahod'],
+    ['Vadodara', 'Dabhoi', 'Statue of Unity', 'Rajpipla', 'Ankleshwar'],
+    ['Dabhoi', 'Bodeli'],
+    ['Rajpipla', 'Vyara', 'Vansda', 'Dharampur', 'Valsad'],
+    ['Chikhli', 'Vansda', 'Ahwa', 'Saputara'],
+    ['Surat', 'Navsari', 'Bardoli'],
+    ['Vapi', 'Daman'],
+  ],
+  secondary: [
+    ['Bhuj', 'Dhordo'],
+    ['Samakhiali', 'Rapar', 'Dholavira'],
+    ['Nakhatrana', 'Mata no Madh', 'Narayan Sarovar', 'Naliya', 'Mandvi'],
+    ['Sanand', 'Nal Sarovar'],
+    ['Idar', 'Polo Forest'],
+  ],
+};
+
+/** The Ahmedabad–Vadodara motorway. A link road joins each interchange to its town. */
+export const MOTORWAY_INTERCHANGES = [
+  { townName: 'Ahmedabad', lat: 22.935, lng: 72.675 },
+  { townName: 'Nadiad', lat: 22.712, lng: 72.905 },
+  { townName: 'Anand', lat: 22.582, lng: 73.008 },
+  { townName: 'Vadodara', lat: 22.385, lng: 73.175 },
+];
+
+/** The cities that have ring roads and streets. `radiusKm` is that of the outer ring. */
+export const CITIES = [
+  { name: 'Ahmedabad', radiusKm: 12, ringCount: 4 },
+  { name: 'Surat', radiusKm: 8, ringCount: 3 },
+  { name: 'Vadodara', radiusKm: 7, ringCount: 3 },
+  { name: 'Rajkot', radiusKm: 6, ringCount: 2 },
+  { name: 'Bhavnagar', radiusKm: 3.5, ringCount: 2 },
+  { name: 'Jamnagar', radiusKm: 3.5, ringCount: 2 },
+];
