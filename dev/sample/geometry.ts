@@ -6,7 +6,7 @@ import type { Coordinates } from '@domain/geo/coordinates';
 
 import type { Random } from './random';
 
-export type Road = Feature<LineString, { highway: string; oneway: 'no' }>;
+export type Road = Feature<LineString, Record<string, string>>;
 
 const GUJARAT_LATITUDE = 22.5;
 const ruler = new CheapRuler(GUJARAT_LATITUDE, 'kilometers');
@@ -63,11 +63,11 @@ export function createCurve(from: Coordinates, to: Coordinates, random: Random):
   });
 }
 
-/** Every road is tagged two-way, because OpenStreetMap's default for a motorway is one-way. */
+/** The tag `vaaro:sample` makes `build:functions` refuse a graph built from these roads. */
 export function createRoad(highway: string, points: Coordinates[]): Road {
   return {
     type: 'Feature',
-    properties: { highway, oneway: 'no' },
+    properties: { highway, oneway: 'no', 'vaaro:sample': 'yes' },
     geometry: { type: 'LineString', coordinates: points.map(({ lat, lng }) => [lng, lat]) },
   };
 }

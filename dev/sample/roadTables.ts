@@ -49,6 +49,7 @@ export const CORRIDORS_BY_HIGHWAY: Record<string, string[][]> = {
     ['Chikhli', 'Vansda', 'Ahwa', 'Saputara'],
     ['Surat', 'Navsari', 'Bardoli'],
     ['Vapi', 'Daman'],
+    ['Una', 'Diu'],
   ],
   secondary: [
     ['Bhuj', 'Dhordo'],
