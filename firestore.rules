@@ -2,9 +2,8 @@ rules_version = '2';
 
 // A collection without a `match` block is closed to clients. See docs/access.md.
 //
-// A request may evaluate 1,000 expressions, and a trip with 8 stops needs most of them. So the
-// validators rely on two errors that deny a request: reading a missing field, and comparing a
-// non-number with a number. `size()` then rules out extra fields.
+// An evaluation error denies the request. So reading a field requires it, a comparison requires a
+// number, and `matches` requires a string; `size()` of the map then rules out extra fields.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isOwner(userId) {
@@ -15,41 +14,27 @@ service cloud.firestore {
       return /databases/$(database)/documents/users/$(request.auth.uid);
     }
 
-    // An ID token outlives account deletion by up to an hour.
-    function hasAccount() {
-      return request.auth != null && exists(getUserPath());
-    }
-
+    // Requires the user document, because an ID token outlives account deletion by up to an hour.
     // True for a missing document too, so that a retried delete succeeds.
     function canChangeDocument() {
-      return hasAccount() && (resource == null || isOwner(resource.data.userId));
+      return request.auth != null
+        && (resource == null || resource.data.userId == request.auth.uid)
+        && exists(getUserPath());
     }
 
     function canSaveDocument() {
-      return canChangeDocument() && isOwner(request.resource.data.userId);
+      return canChangeDocument() && request.resource.data.userId == request.auth.uid;
     }
 
-    function getChangedFields() {
-      return request.resource.data.diff(resource.data).affectedKeys();
-    }
-
-    function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
-    }
-
-    function isDocumentId(value) {
-      return value.matches('[A-Za-z0-9][\\w-]{0,127}');
-    }
-
-    function isCoordinates(lat, lng) {
-      return math.abs(lat) <= 90 && math.abs(lng) <= 180;
-    }
-
-    function hasVehicleFields(vehicle) {
-      return isText(vehicle.name, 1, 40)
-        && vehicle.capacityKg >= 3 && vehicle.capacityKg <= 20
-        && vehicle.mileageKmPerKg >= 5 && vehicle.mileageKmPerKg <= 40
-        && vehicle.reservePct is int && vehicle.reservePct >= 5 && vehicle.reservePct <= 40;
+    // The limits are VEHICLE_LIMITS in domain/trips/vehicle.ts.
+    function isVehicle(vehicle, fieldCount) {
+      return !(false in [
+        vehicle.size() == fieldCount,
+        vehicle.name.matches('(?s).{1,40}'),
+        vehicle.capacityKg >= 3, vehicle.capacityKg <= 20,
+        vehicle.mileageKmPerKg >= 5, vehicle.mileageKmPerKg <= 40,
+        vehicle.reservePct is int, vehicle.reservePct >= 5, vehicle.reservePct <= 40
+      ]);
     }
 
     match /stations/{stationId} {
@@ -57,102 +42,118 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      function hasValidPreferences(user) {
-        return isText(user.get('displayName', ''), 0, 60)
+      function isPreferencesUpdate(user) {
+        return user.diff(resource.data).affectedKeys()
+            .hasOnly(['displayName', 'language', 'remindersEnabled'])
+          && user.get('displayName', '').matches('(?s).{0,60}')
           && user.language in ['gu', 'hi', 'en']
           && user.remindersEnabled is bool;
       }
 
       allow get: if isOwner(userId);
-      allow update: if isOwner(userId)
-        && getChangedFields().hasOnly(['displayName', 'language', 'remindersEnabled'])
-        && hasValidPreferences(request.resource.data);
+      allow update: if isOwner(userId) && isPreferencesUpdate(request.resource.data);
     }
 
     match /vehicles/{vehicleId} {
       allow read: if isOwner(resource.data.userId);
-      allow create, update: if canSaveDocument()
-        && request.resource.data.size() == 5
-        && hasVehicleFields(request.resource.data);
+      allow create, update: if canSaveDocument() && isVehicle(request.resource.data, 5);
       allow delete: if canChangeDocument();
     }
 
+    // A request may evaluate 1,000 expressions. With `&&` and helper functions, a trip exceeds that
+    // at 4 stops; these two forms fit 8:
+    // - `!(false in [a, b])` is `a && b`.
+    // - `math.sqrt(x) <= 100` is `0 <= x <= 10,000`, and `math.sqrt(x) <= 10` is `0 <= x <= 100`.
     match /trips/{tripId} {
-      function isUpTo(value, max) {
-        return value >= 0 && value <= max;
-      }
-
-      function isBackup(backup) {
-        return backup == null
-          || (backup.size() == 2 && isDocumentId(backup.stationId) && isUpTo(backup.kmFromStart, 10000));
-      }
-
       function isStop(stop, order) {
-        return stop.size() == 10
-          && isDocumentId(stop.stationId)
-          && stop.order == order
-          && isUpTo(stop.kmFromStart, 10000)
-          && isUpTo(stop.distanceFromRouteKm, 100)
-          && isUpTo(stop.arrivalFillPct, 100)
-          && isUpTo(stop.driveMinutes, 20000)
-          && isUpTo(stop.expectedWaitMinutes, 60)
-          && stop.expectedWaitSource.matches('live|typical|default')
-          && isBackup(stop.backup)
-          && stop.warnings.join(',').matches('((reported_unavailable|earlier_no_gas|low_pressure|closed_on_arrival|unverified)(,|$)){0,5}');
+        return !(false in [
+          stop.size() == 10,
+          stop.stationId.matches('[\\w-]{1,128}'),
+          stop.order == order,
+          math.sqrt(stop.kmFromStart) <= 100,
+          math.sqrt(stop.distanceFromRouteKm) <= 10,
+          math.sqrt(stop.arrivalFillPct) <= 10,
+          math.sqrt(stop.driveMinutes) <= 100,
+          math.sqrt(stop.expectedWaitMinutes) <= 10,
+          stop.expectedWaitSource.matches('live|typical|default'),
+          stop.warnings.join(',').matches(
+            '((reported_unavailable|earlier_no_gas|low_pressure|closed_on_arrival|unverified)(,|$)){0,5}'),
+          stop.backup == null || !(false in [
+            stop.backup.size() == 2,
+            stop.backup.stationId.matches('[\\w-]{1,128}'),
+            math.sqrt(stop.backup.kmFromStart) <= 100
+          ])
+        ]);
       }
 
-      function isStopList(stops) {
-        let count = stops.size();
-        return stops is list && count <= 8
-          && (count < 1 || isStop(stops[0], 1))
-          && (count < 2 || isStop(stops[1], 2))
-          && (count < 3 || isStop(stops[2], 3))
-          && (count < 4 || isStop(stops[3], 4))
-          && (count < 5 || isStop(stops[4], 5))
-          && (count < 6 || isStop(stops[5], 6))
-          && (count < 7 || isStop(stops[6], 7))
-          && (count < 8 || isStop(stops[7], 8));
+      function isStopList(stops, count) {
+        return !(false in [
+          stops is list,
+          count <= 8,
+          count < 1 || isStop(stops[0], 1),
+          count < 2 || isStop(stops[1], 2),
+          count < 3 || isStop(stops[2], 3),
+          count < 4 || isStop(stops[3], 4),
+          count < 5 || isStop(stops[4], 5),
+          count < 6 || isStop(stops[5], 6),
+          count < 7 || isStop(stops[6], 7),
+          count < 8 || isStop(stops[7], 8)
+        ]);
       }
 
       function isGap(gap) {
-        return gap == null || (gap.size() == 3
-          && isUpTo(gap.fromKm, 10000) && isUpTo(gap.toKm, 10000) && isUpTo(gap.shortfallKm, 10000));
+        return gap == null || !(false in [
+          gap.size() == 3,
+          math.sqrt(gap.fromKm) <= 100,
+          math.sqrt(gap.toKm) <= 100,
+          math.sqrt(gap.shortfallKm) <= 100
+        ]);
       }
 
       function isNearestStation(station) {
-        return station == null
-          || (station.size() == 2 && isDocumentId(station.stationId) && isUpTo(station.distanceKm, 10000));
+        return station == null || !(false in [
+          station.size() == 2,
+          station.stationId.matches('[\\w-]{1,128}'),
+          math.sqrt(station.distanceKm) <= 100
+        ]);
       }
 
       function isArrival(arrival) {
-        return arrival == null || (arrival.size() == 3
-          && isUpTo(arrival.fillPct, 100)
-          && isNearestStation(arrival.nearestStation)
-          && arrival.canReachNearestStation is bool);
+        return arrival == null || !(false in [
+          arrival.size() == 3,
+          math.sqrt(arrival.fillPct) <= 10,
+          isNearestStation(arrival.nearestStation),
+          arrival.canReachNearestStation is bool
+        ]);
       }
 
       function isTrip(trip) {
-        return trip.size() == 23
-          && trip.createdAt == request.time
-          && (trip.vehicleId == null || isDocumentId(trip.vehicleId))
-          && trip.vehicle.size() == 4 && hasVehicleFields(trip.vehicle)
-          && (trip.originName == null || isText(trip.originName, 1, 120))
-          && isCoordinates(trip.originLat, trip.originLng)
-          && isText(trip.destName, 1, 120)
-          && isCoordinates(trip.destLat, trip.destLng)
-          && trip.startFillPct is int && isUpTo(trip.startFillPct, 100)
-          && trip.status in ['feasible', 'infeasible']
-          && trip.strategy in ['fewest_stops', 'least_time']
-          && isUpTo(trip.routeDistanceKm, 10000)
-          && isText(trip.routePolyline, 0, 40000)
-          && isUpTo(trip.driveMinutes, 20000)
-          && trip.avoidsMotorways is bool
-          && isStopList(trip.stops)
-          && trip.isTruncated is bool
-          && isGap(trip.gap)
-          && isUpTo(trip.leastTimeSavingMinutes, 20000)
-          && isArrival(trip.arrival)
-          && isNearestStation(trip.nearestToOrigin);
+        return !(false in [
+          trip.size() == 23,
+          trip.createdAt == request.time,
+          trip.vehicleId == null || trip.vehicleId.matches('[\\w-]{1,128}'),
+          isVehicle(trip.vehicle, 4),
+          trip.originName == null || trip.originName.matches('(?s).{1,120}'),
+          math.abs(trip.originLat) <= 90,
+          math.abs(trip.originLng) <= 180,
+          trip.destName.matches('(?s).{1,120}'),
+          math.abs(trip.destLat) <= 90,
+          math.abs(trip.destLng) <= 180,
+          trip.startFillPct is int,
+          math.sqrt(trip.startFillPct) <= 10,
+          trip.status.matches('feasible|infeasible'),
+          trip.strategy.matches('fewest_stops|least_time'),
+          math.sqrt(trip.routeDistanceKm) <= 100,
+          trip.routePolyline.toUtf8().size() <= 40000,
+          math.sqrt(trip.driveMinutes) <= 100,
+          trip.avoidsMotorways is bool,
+          isStopList(trip.stops, trip.stops.size()),
+          trip.isTruncated is bool,
+          isGap(trip.gap),
+          math.sqrt(trip.leastTimeSavingMinutes) <= 100,
+          isArrival(trip.arrival),
+          isNearestStation(trip.nearestToOrigin)
+        ]);
       }
 
       allow read: if isOwner(resource.data.userId);
@@ -161,32 +162,39 @@ service cloud.firestore {
     }
 
     match /corrections/{correctionId} {
+      function hasStation(correction) {
+        return correction.stationId.matches('[A-Za-z0-9][\\w-]{0,127}');
+      }
+
+      function hasLocation(correction) {
+        return math.abs(correction.lat) <= 90 && math.abs(correction.lng) <= 180;
+      }
+
       function hasFieldsOfKind(correction) {
         let kind = correction.kind;
         let fieldCount = correction.size();
-        return (kind == 'wrong_location' && fieldCount == 8 && isDocumentId(correction.stationId)
-            && isCoordinates(correction.lat, correction.lng))
-          || (kind == 'closed' && fieldCount == 6 && isDocumentId(correction.stationId))
-          || (kind == 'new_station' && fieldCount == 7
-            && isCoordinates(correction.lat, correction.lng))
-          || (kind == 'other' && fieldCount == 6 && isDocumentId(correction.stationId)
-            && correction.text.trim() != '');
+        return (kind == 'wrong_location' && fieldCount == 8
+            && hasStation(correction) && hasLocation(correction))
+          || (kind == 'closed' && fieldCount == 6 && hasStation(correction))
+          || (kind == 'new_station' && fieldCount == 7 && hasLocation(correction))
+          || (kind == 'other' && fieldCount == 6
+            && hasStation(correction) && correction.text.trim() != '');
       }
 
-      function canSuggest(correction) {
+      function canSuggestCorrection(correction) {
         return canSaveDocument()
           && !get(getUserPath()).data.get('isSuspended', false)
           && correction.state == 'pending'
           && correction.createdAt == request.time
-          && isText(correction.text, 0, 300)
+          && correction.text.matches('(?s).{0,300}')
           && hasFieldsOfKind(correction);
       }
 
       allow read: if isOwner(resource.data.userId);
-      allow create: if canSuggest(request.resource.data);
-      // A retry of the same write, while the correction is pending.
-      allow update: if canSuggest(request.resource.data)
-        && getChangedFields().hasOnly(['createdAt']);
+      allow create: if canSuggestCorrection(request.resource.data);
+      // Only a retry of the same write, while the correction is pending.
+      allow update: if canSuggestCorrection(request.resource.data)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['createdAt']);
     }
   }
 }
