@@ -1,0 +1,32 @@
+import { parseArgs } from 'node:util';
+
+import { createAdminClients } from '@functions/core/admin';
+
+import { runCommand } from './runCommand';
+import { toNewStation } from './stations/parseStation';
+import { readStationFile } from './stations/readStationFile';
+import { saveStations } from './stations/saveStations';
+
+runCommand(async () => {
+  const { values, positionals } = parseArgs({
+    options: { 'dry-run': { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (positionals.length !== 1)
+    throw new Error('Usage: npm run import:stations -- FILE [--dry-run]');
+
+  const { stations, warnings } = await readStationFile(positionals[0]);
+  for (const warning of warnings) console.warn(warning);
+  if (values['dry-run']) {
+    console.log(JSON.stringify(stations.map(toNewStation), null, 2));
+    return;
+  }
+
+  console.log(`Read ${stations.length} stations. Comparing them with the stored ones.`);
+  const { createdCount, updatedCount, unchangedCount } = await saveStations(
+    createAdminClients().firestore,
+    stations,
+    (writtenCount, writeCount) => console.log(`Wrote ${writtenCount} of ${writeCount}.`),
+  );
+  console.log(`${createdCount} created, ${updatedCount} updated, ${unchangedCount} unchanged.`);
+});

@@ -1,0 +1,21 @@
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
+
+import type { Coordinates } from '@domain/geo/coordinates';
+
+export interface PointIndex<Point> {
+  /** The points within `radiusKm` of `center`, nearest first. */
+  findWithin(center: Coordinates, radiusKm: number): Point[];
+}
+
+export function createPointIndex<Point extends Coordinates>(
+  points: readonly Point[],
+): PointIndex<Point> {
+  const tree = new KDBush(points.length);
+  for (const { lat, lng } of points) tree.add(lng, lat);
+  tree.finish();
+  return {
+    findWithin: ({ lat, lng }, radiusKm) =>
+      around(tree, lng, lat, Infinity, radiusKm).map((index) => points[index]),
+  };
+}
