@@ -6,6 +6,9 @@ import type { RejectionReason, WaitReport } from './report';
 export const STATION_REPORT_INTERVAL_MS = 20 * MINUTE_MS;
 export const MAX_DAILY_REPORT_COUNT = 20;
 
+/** An older report cannot limit any submission. */
+export const RATE_LIMIT_LOOKBACK_MS = DAY_MS + MAX_REPORT_AGE_MS;
+
 export type RateLimitEntry = Pick<WaitReport, 'stationId' | 'createdAt'>;
 
 interface RateLimitRejection {
@@ -38,12 +41,4 @@ export function checkRateLimits(
   );
   if (isWithinInterval) return { rejectionReason: 'station_rate_limited', retryAt: stationRetryAt };
   return null;
-}
-
-/** Keeps the entries that can still limit a submission that arrives at `now` or later. */
-export function pruneRateLimitEntries(
-  entries: readonly RateLimitEntry[],
-  now: number,
-): RateLimitEntry[] {
-  return entries.filter((entry) => now - entry.createdAt <= DAY_MS + MAX_REPORT_AGE_MS);
 }

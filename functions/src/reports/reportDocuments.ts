@@ -1,5 +1,7 @@
+import { Timestamp } from 'firebase-admin/firestore';
 import type { Query, QueryDocumentSnapshot, UpdateData } from 'firebase-admin/firestore';
 
+import { ESTIMATE_WINDOW_MS } from '@domain/estimates/estimate';
 import type { WaitReport } from '@domain/reports/report';
 import type { ServerContext } from '@functions/core/context';
 import type { ReportDocument } from '@functions/core/documents';
@@ -30,6 +32,13 @@ export function queryAcceptedReports(
     .where('stationId', '==', stationId)
     .where('state', '==', 'accepted')
     .orderBy('createdAt', 'desc');
+}
+
+export function restrictToEstimateWindow(
+  reports: Query<ReportDocument>,
+  now: number,
+): Query<ReportDocument> {
+  return reports.where('createdAt', '>', Timestamp.fromMillis(now - ESTIMATE_WINDOW_MS));
 }
 
 /** Applies `update` to every result of `query`, one batch a page. Returns the report count. */

@@ -2,6 +2,10 @@ import type { WaitEstimate } from '@domain/estimates/estimate';
 import type { TypicalWaits } from '@domain/estimates/typicalWaits';
 import type { Station } from '@domain/stations/station';
 import type { ServerContext } from '@functions/core/context';
+import { InstanceCache } from '@functions/core/instanceCache';
+import { createEstimateReader } from '@functions/reports/estimateReader';
+import type { EstimateSnapshot } from '@functions/reports/estimateReader';
+import { createTypicalWaitsReader } from '@functions/typicalWaits/typicalWaitsReader';
 
 /** Read access to the instance caches. Each cache loads on first use. */
 export interface StationData {
@@ -11,17 +15,24 @@ export interface StationData {
   getTypicalWaitsByStationId(): Promise<ReadonlyMap<string, TypicalWaits>>;
 }
 
-export function createStationData(context: ServerContext): StationData {
-  return {
-    async getStations() {
-      const snapshot = await context.collections.stations.get();
-      return snapshot.docs.map((document) => ({
-        ...document.data(),
-        id: document.id,
-        updatedAt: document.data().updatedAt.toMillis(),
-      }));
+/** For responses that state when their estimates were read. */
+export interface TimestampedStationData extends StationData {
+  getEstimateSnapshot(): Promise<EstimateSnapshot>;
+}
+
+export function createStationData(context: ServerContext): TimestampedStationData {
+  const stationCache = new InstanceCache(context, {
+    collection: context.collections.stations,
+    toValue: (snapshot): Station => {
+      const document = snapshot.data();
+      return { ...document, id: snapshot.id, updatedAt: document.updatedAt.toMillis() };
     },
-    getEstimatesByStationId: async () => new Map(),
-    getTypicalWaitsByStationId: async () => new Map(),
+  });
+  const getEstimateSnapshot = createEstimateReader(context);
+  return {
+    getStations: async () => (await stationCache.getSnapshot()).values,
+    getEstimateSnapshot,
+    getEstimatesByStationId: async () => (await getEstimateSnapshot()).estimatesByStationId,
+    getTypicalWaitsByStationId: createTypicalWaitsReader(context),
   };
 }
