@@ -1,17 +1,13 @@
-import type { Coordinates } from '@domain/geo/coordinates';
-import type { LocalizedNames } from '@domain/language';
-
-import { LANDMARK_ROWS, TOWN_ROWS } from './townTable';
+import type { SourceEntry } from './sourceEntry';
+import { LANDMARK_ROWS, OUT_OF_STATE_ROWS, TOWN_ROWS } from './townTable';
 import type { TownRow } from './townTable';
 
 /** A town or a landmark of our own table. */
-export interface Town extends Required<LocalizedNames>, Coordinates {
-  population: number;
-  aliases: string[];
-}
+type Town = Required<SourceEntry>;
 
 export const TOWNS = TOWN_ROWS.map(toTown);
 export const TOWNS_AND_LANDMARKS = [...TOWNS, ...LANDMARK_ROWS.map(toTown)];
+export const OUT_OF_STATE_TOWNS = OUT_OF_STATE_ROWS.map(toTown);
 
 export function getTown(name: string): Town {
   const town = TOWNS_AND_LANDMARKS.find((candidate) => candidate.name === name);

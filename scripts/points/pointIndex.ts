@@ -6,6 +6,7 @@ import type { Coordinates } from '@domain/geo/coordinates';
 export interface PointIndex<Point> {
   /** The points within `radiusKm` of `center`, nearest first. */
   findWithin(center: Coordinates, radiusKm: number): Point[];
+  findNearest(center: Coordinates, predicate: (point: Point) => boolean): Point | undefined;
 }
 
 export function createPointIndex<Point extends Coordinates>(
@@ -17,5 +18,9 @@ export function createPointIndex<Point extends Coordinates>(
   return {
     findWithin: ({ lat, lng }, radiusKm) =>
       around(tree, lng, lat, Infinity, radiusKm).map((index) => points[index]),
+    findNearest: ({ lat, lng }, predicate) =>
+      around(tree, lng, lat, 1, Infinity, (index) => predicate(points[index]))
+        .map((index) => points[index])
+        .at(0),
   };
 }
