@@ -5,6 +5,7 @@ import { coordinatesSchema } from '@domain/geo/coordinates';
 import { vehicleSpecSchema } from './vehicle';
 
 export const MAX_STOP_COUNT = 8;
+export const MAX_POLYLINE_LENGTH = 40_000;
 
 export const PLAN_STRATEGIES = ['fewest_stops', 'least_time'] as const;
 
