@@ -1,0 +1,92 @@
+import FlatQueue from 'flatqueue';
+
+import { createRuler } from '@domain/planner/line';
+import type { Position } from '@domain/planner/line';
+import { getDriveMinutes } from '@domain/planner/route';
+
+import { MAX_SPEED_KMH, MOTORWAY_CLASS } from './roadClasses';
+import { getOppositeNode } from './roadGraph';
+import type { RoadGraph } from './roadGraph';
+
+const NO_EDGE = -1;
+
+interface GraphQuery {
+  /** The driving time from the origin to each node at which a path can start. */
+  minutesBySourceNode: Map<number, number>;
+  /** The driving time to the destination from each node at which a path can end. */
+  minutesByTargetNode: Map<number, number>;
+  destination: Position;
+  avoidsMotorways: boolean;
+}
+
+interface NodePath {
+  /** `edges[i]` leads from `nodes[i]` to `nodes[i + 1]`. */
+  nodes: number[];
+  edges: number[];
+}
+
+/** Finds the fastest path from a source node to a target node by A*. */
+export function searchGraph(graph: RoadGraph, query: GraphQuery): NodePath | null {
+  const { outgoingOffsets, outgoingEdges, edgeMinutes, edgeRoadClasses } = graph;
+  const nodeCount = graph.nodeLats.length;
+  const nodeMinutes = new Float64Array(nodeCount).fill(Infinity);
+  const incomingEdges = new Int32Array(nodeCount);
+  const settledFlags = new Uint8Array(nodeCount);
+  const queue = new FlatQueue();
+  const estimateRemainingMinutes = createHeuristic(graph, query.destination);
+
+  function relaxNode(node: number, minutes: number, incomingEdge: number): void {
+    if (minutes >= nodeMinutes[node]) return;
+    nodeMinutes[node] = minutes;
+    incomingEdges[node] = incomingEdge;
+    queue.push(node, minutes + estimateRemainingMinutes(node));
+  }
+
+  query.minutesBySourceNode.forEach((minutes, node) => relaxNode(node, minutes, NO_EDGE));
+  let bestTargetNode: number | null = null;
+  let bestMinutes = Infinity;
+  for (let node = queue.pop(); node !== undefined; node = popBelow(queue, bestMinutes)) {
+    if (settledFlags[node]) continue;
+    settledFlags[node] = 1;
+    const totalMinutes = nodeMinutes[node] + (query.minutesByTargetNode.get(node) ?? Infinity);
+    if (totalMinutes < bestMinutes) {
+      bestTargetNode = node;
+      bestMinutes = totalMinutes;
+    }
+    for (let offset = outgoingOffsets[node]; offset < outgoingOffsets[node + 1]; offset++) {
+      const edge = outgoingEdges[offset];
+      if (query.avoidsMotorways && edgeRoadClasses[edge] === MOTORWAY_CLASS) continue;
+      relaxNode(getOppositeNode(graph, edge, node), nodeMinutes[node] + edgeMinutes[edge], edge);
+    }
+  }
+  return bestTargetNode === null ? null : tracePath(graph, incomingEdges, bestTargetNode);
+}
+
+function popBelow(queue: FlatQueue, maxPriority: number): number | undefined {
+  return (queue.peekValue() ?? Infinity) < maxPriority ? queue.pop() : undefined;
+}
+
+/** A lower bound: a straight line at the top speed, with the shortest degrees in the graph. */
+function createHeuristic(graph: RoadGraph, [lng, lat]: Position): (node: number) => number {
+  const { nodeLngs, nodeLats, spatialIndex } = graph;
+  const highestLat = Math.max(Math.abs(spatialIndex.minY), Math.abs(spatialIndex.maxY));
+  const minutesPerLng = getDriveMinutes(createRuler([lng, highestLat]).kx, MAX_SPEED_KMH);
+  const minutesPerLat = getDriveMinutes(createRuler([lng, 0]).ky, MAX_SPEED_KMH);
+  return (node) => {
+    const eastMinutes = (nodeLngs[node] - lng) * minutesPerLng;
+    const northMinutes = (nodeLats[node] - lat) * minutesPerLat;
+    return Math.sqrt(eastMinutes * eastMinutes + northMinutes * northMinutes);
+  };
+}
+
+function tracePath(graph: RoadGraph, incomingEdges: Int32Array, targetNode: number): NodePath {
+  const nodes = [targetNode];
+  const edges: number[] = [];
+  let node = targetNode;
+  while (incomingEdges[node] !== NO_EDGE) {
+    edges.push(incomingEdges[node]);
+    node = getOppositeNode(graph, incomingEdges[node], node);
+    nodes.push(node);
+  }
+  return { nodes: nodes.reverse(), edges: edges.reverse() };
+}
