@@ -1,5 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 import Flatbush from 'flatbush';
+import simplify from 'simplify-js';
 
 import type { Coordinates } from '@domain/geo/coordinates';
 
@@ -19,18 +20,9 @@ export function getLineLengthKm(line: Position[]): number {
   return createRuler(line[0]).lineDistance(line);
 }
 
-/** Douglas-Peucker: no removed position is over `toleranceKm` from the result. */
-export function simplifyLine(line: Position[], toleranceKm: number): Position[] {
-  const ruler = createRuler(line[0]);
-  const [first, last] = [line[0], line[line.length - 1]];
-  const distancesKm = line.map((position) => ruler.pointToSegmentDistance(position, first, last));
-  const maxDistanceKm = distancesKm.reduce((max, distanceKm) => Math.max(max, distanceKm));
-  if (maxDistanceKm <= toleranceKm) return [first, last];
-  const splitIndex = distancesKm.indexOf(maxDistanceKm);
-  return [
-    ...simplifyLine(line.slice(0, splitIndex + 1), toleranceKm),
-    ...simplifyLine(line.slice(splitIndex), toleranceKm).slice(1),
-  ];
+export function simplifyLine(line: Position[], toleranceDegrees: number): Position[] {
+  const points = line.map(([x, y]) => ({ x, y }));
+  return simplify(points, toleranceDegrees, true).map(({ x, y }) => [x, y]);
 }
 
 /** A spatial index of the bounding boxes of `lines`, which must not be empty. */

@@ -8,7 +8,8 @@ import type { Position } from './line';
 /** The speed off the road graph: to and from a station, the origin or the destination. */
 export const LOCAL_SPEED_KMH = 30;
 
-const POLYLINE_TOLERANCE_KM = 0.05;
+/** About 50 m. */
+const POLYLINE_TOLERANCE_DEGREES = 0.0005;
 
 export interface RoutePoint {
   position: Position;
@@ -43,8 +44,8 @@ export function roundKm(distanceKm: number): number {
 /** Encodes `route`, simplified until the result is shorter than `MAX_POLYLINE_LENGTH`. */
 export function encodeRoute({ segments }: Route): string {
   const line = [segments[0].start.position, ...segments.map(({ end }) => end.position)];
-  for (let toleranceKm = POLYLINE_TOLERANCE_KM; ; toleranceKm *= 2) {
-    const polyline = encode(simplifyLine(line, toleranceKm).map(([lng, lat]) => [lat, lng]));
+  for (let tolerance = POLYLINE_TOLERANCE_DEGREES; ; tolerance *= 2) {
+    const polyline = encode(simplifyLine(line, tolerance).map(([lng, lat]) => [lat, lng]));
     if (polyline.length < MAX_POLYLINE_LENGTH) return polyline;
   }
 }

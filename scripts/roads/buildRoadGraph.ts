@@ -9,7 +9,8 @@ import { removeFragments } from './removeFragments';
 import { splitRoads } from './splitRoads';
 import type { Edge } from './splitRoads';
 
-const SIMPLIFICATION_TOLERANCE_KM = 0.005;
+/** About 5 m. */
+const SIMPLIFICATION_TOLERANCE_DEGREES = 0.00005;
 
 interface GraphNode {
   index: number;
@@ -34,7 +35,7 @@ export function buildRoadGraph(roads: Road[]): RoadGraph {
     );
   }
   const { nodes, edgeStartNodes, edgeEndNodes } = createTopology(edges);
-  const lines = edges.map(({ line }) => simplifyLine(line, SIMPLIFICATION_TOLERANCE_KM));
+  const lines = edges.map(({ line }) => simplifyLine(line, SIMPLIFICATION_TOLERANCE_DEGREES));
   return {
     isSample: edges.some((edge) => edge.isSample),
     nodeLngs: Float32Array.from(nodes, ({ position }) => position[0]),
