@@ -30,6 +30,7 @@ export const CORRIDORS_BY_HIGHWAY: Record<string, string[][]> = {
     ['Surendranagar', 'Viramgam', 'Becharaji', 'Modhera', 'Patan', 'Deesa', 'Tharad', 'Radhanpur'],
     ['Okha', 'Dwarka', 'Porbandar', 'Mangrol', 'Veraval'],
     ['Porbandar', 'Khambhalia'],
+    ['Jamnagar', 'Jamjodhpur', 'Upleta'],
     ['Dhoraji', 'Junagadh', 'Sasan Gir', 'Talala', 'Veraval'],
     ['Rajkot', 'Morbi', 'Dhrol'],
     ['Morbi', 'Halvad'],

@@ -4,6 +4,7 @@ import { getGazetteerPath } from '@functions/destinations/gazetteer';
 import type { GazetteerEntry } from '@functions/destinations/gazetteer';
 import { createPointIndex } from '@scripts/points/pointIndex';
 
+import { getGeoNamesTowns } from './geoNamesTowns';
 import { mergeEntries } from './mergeEntries';
 import { parseOsmDestinations } from './osmDestinations';
 import type { SourceEntry } from './sourceEntry';
@@ -24,16 +25,22 @@ export async function buildGazetteer({
   destinationsFile,
   outputDirectory,
 }: GazetteerOptions): Promise<{ destinationCount: number }> {
-  const entries = addNearestTowns(
-    mergeEntries([
-      ...TOWNS_AND_LANDMARKS,
-      ...OUT_OF_STATE_TOWNS,
-      ...(destinationsFile ? await readDestinationsFile(destinationsFile) : []),
-    ]),
+  const entries = createGazetteer(
+    destinationsFile ? await readDestinationsFile(destinationsFile) : [],
   );
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(getGazetteerPath(outputDirectory), JSON.stringify(entries));
   return { destinationCount: entries.length };
+}
+
+export function createGazetteer(osmEntries: SourceEntry[]): GazetteerEntry[] {
+  const sourcesByPriority = [
+    TOWNS_AND_LANDMARKS,
+    OUT_OF_STATE_TOWNS,
+    osmEntries,
+    getGeoNamesTowns(),
+  ];
+  return addNearestTowns(mergeEntries(sourcesByPriority.flat()));
 }
 
 async function readDestinationsFile(filePath: string): Promise<SourceEntry[]> {

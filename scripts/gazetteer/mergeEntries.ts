@@ -4,10 +4,10 @@ import { toConsonantKey, toPhoneticKey } from '@functions/destinations/phoneticK
 
 import type { SourceEntry } from './sourceEntry';
 
-/** Sources disagree by kilometres about a town's centre, but two villages that close can share a name. */
-const TOWN_MERGE_RADIUS_KM = 10;
-const VILLAGE_MERGE_RADIUS_KM = 3;
-const MIN_TOWN_POPULATION = 10_000;
+const SIMILAR_NAME_RADIUS_KM = 3;
+/** Sources can disagree this much about a town's centre. Two villages so close can share a name. */
+const SAME_TOWN_NAME_RADIUS_KM = 20;
+const MIN_TOWN_POPULATION = 15_000;
 
 /** Merges neighbours with a similar name. The earlier of `sourceEntries` keeps its values. */
 export function mergeEntries(sourceEntries: SourceEntry[]): GazetteerEntry[] {
@@ -17,7 +17,7 @@ export function mergeEntries(sourceEntries: SourceEntry[]): GazetteerEntry[] {
     const consonantKeys = entry.searchKeys.map(toConsonantKey);
     const original = consonantKeys
       .flatMap((key) => entriesByConsonantKey.get(key) ?? [])
-      .find((candidate) => getDistanceKm(candidate, entry) <= getMergeRadiusKm(candidate));
+      .find((candidate) => isSameDestination(candidate, entry));
     if (original) {
       original.nameGu ??= entry.nameGu;
       original.nameHi ??= entry.nameHi;
@@ -37,6 +37,11 @@ function toGazetteerEntry({ aliases, ...fields }: SourceEntry): GazetteerEntry {
   return { ...fields, searchKeys: [...new Set(names.map(toPhoneticKey))].filter(Boolean) };
 }
 
-function getMergeRadiusKm({ population }: GazetteerEntry): number {
-  return population >= MIN_TOWN_POPULATION ? TOWN_MERGE_RADIUS_KM : VILLAGE_MERGE_RADIUS_KM;
+/** `original` and `entry` have names with the same consonants. */
+function isSameDestination(original: GazetteerEntry, entry: GazetteerEntry): boolean {
+  const hasSameTownName =
+    original.population >= MIN_TOWN_POPULATION &&
+    entry.searchKeys.some((key) => original.searchKeys.includes(key));
+  const radiusKm = hasSameTownName ? SAME_TOWN_NAME_RADIUS_KM : SIMILAR_NAME_RADIUS_KM;
+  return getDistanceKm(original, entry) <= radiusKm;
 }

@@ -29,11 +29,11 @@ export interface PointFeature {
 }
 
 export function parsePointFeatures(text: string): PointFeature[] {
-  const result = featureCollectionSchema.safeParse(JSON.parse(text));
+  const result = featureCollectionSchema.safeParse(parseJson(text));
   if (!result.success) {
     const [issue] = result.error.issues;
     throw new Error(
-      `Expected a GeoJSON FeatureCollection. ${z.prettifyError({ issues: [issue] })}`,
+      `Expected a GeoJSON FeatureCollection. ${issue.path.join('.') || 'root'}: ${issue.message}`,
     );
   }
   return result.data.features.map(({ id, geometry, properties }) => {
@@ -41,6 +41,14 @@ export function parsePointFeatures(text: string): PointFeature[] {
     const center = points.length > 0 ? getBoundsCenter(getEnclosingBounds(points)) : null;
     return { id, center, tags: toTags(properties ?? {}) };
   });
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new Error(`Expected a GeoJSON FeatureCollection. ${String(error)}`, { cause: error });
+  }
 }
 
 function flattenPositions(positions: Positions): Coordinates[] {

@@ -9,14 +9,17 @@ import { RecordError } from './stationRecord';
 
 /** The precision of OpenStreetMap, about 1 cm. */
 const DECIMAL_PLACES = 7;
-const PAIR_SEPARATORS = [/[;/]|,\s/, ',', ' '];
+const PAIR_SEPARATORS = [/[;/]|,\s/, ',', /\s+/];
+/** All of India is north and east. Without the letters, a swapped pair parses and is reported. */
+const HEMISPHERE_PATTERN = /(?<![a-z])[NE](?![a-z])/gi;
 /** The library would read "23.030.123", a number with digit grouping, as 23° 3' 0.123". */
 const DMS_PATTERN = /\d\s*[°º:d ]\s*\d/i;
 
 /** Reads decimal degrees or degrees-minutes-seconds, and accepts only a point in India. */
 export function parseCoordinates(values: Values): Coordinates {
   const text = getPairText(values);
-  const point = parseDecimalPair(text) ?? parseDmsPair(text);
+  const bareText = toLatinDigits(text).replace(HEMISPHERE_PATTERN, '').trim();
+  const point = parseDecimalPair(bareText) ?? parseDmsPair(bareText);
   if (!point) {
     throw new RecordError(
       `coordinates "${text}" are neither decimal degrees nor degrees-minutes-seconds`,
@@ -45,15 +48,15 @@ function parseDecimalPair(text: string): Coordinates | null {
   return null;
 }
 
-/** Ignores a degree sign, India's hemisphere letters, and the `'` that marks a cell as text. */
+/** Ignores a degree sign and the `'` that marks a cell as text. */
 function parseDecimalDegrees(text: string): number | null {
-  const degrees = parseDecimal(text.replace(/^[\s'NE]+|[\s°ºNE]+$/gi, ''));
+  const degrees = parseDecimal(text.replace(/^[\s']+|[\s°º]+$/g, ''));
   return degrees === null ? null : Number(degrees.toFixed(DECIMAL_PLACES));
 }
 
 function parseDmsPair(text: string): Coordinates | null {
   // The library accepts at most three decimals of a second, which is 3 cm.
-  const dmsText = toLatinDigits(text).replace(/([.,]\d{3})\d+(?=["″”])/g, '$1');
+  const dmsText = text.replace(/([.,]\d{3})\d+(?=["″”])/g, '$1');
   if (!DMS_PATTERN.test(dmsText)) return null;
   try {
     const { decimalLatitude, decimalLongitude } = convert(dmsText, DECIMAL_PLACES);

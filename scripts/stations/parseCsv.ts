@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { matchHeaders, readValues } from './columns';
 import type { Column, HeaderMatch } from './columns';
-import type { StationRecord } from './stationRecord';
+import type { RecordList, StationRecord } from './stationRecord';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
@@ -16,18 +16,19 @@ interface Header {
   matches: HeaderMatch[];
 }
 
-export function parseCsv(fileText: string): StationRecord[] {
+export function parseCsv(fileText: string): RecordList {
   const text = fileText.replace(/\r+\n?/g, '\n').replace(SEPARATOR_LINE_PATTERN, '');
   const header = findHeader(text);
   const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
   if (errors.length > 0) {
     throw new Error(`${formatRowLabel(errors[0].row ?? 0)}: ${errors[0].message}.`);
   }
-  return rows.flatMap((cells, rowIndex) =>
+  const records = rows.flatMap((cells, rowIndex) =>
     rowIndex > header.rowIndex && isDataRow(cells, header)
       ? [toRecord(cells, rowIndex, header)]
       : [],
   );
+  return { records, warnings: getIgnoredColumnWarnings(header) };
 }
 
 // Title rows and decimal commas mislead Papa's delimiter guess, so the header decides.
@@ -50,6 +51,12 @@ function findHeader(text: string): Header {
 function hasCoordinateColumns({ matches }: Header): boolean {
   const hasColumn = (column: Column): boolean => matches.some((match) => match.column === column);
   return (hasColumn('lat') && hasColumn('lng')) || (hasColumn('coordinates') && matches.length > 1);
+}
+
+function getIgnoredColumnWarnings({ cells, matches }: Header): string[] {
+  return cells
+    .filter((cell, index) => cell.trim() && !matches.some(({ cellIndex }) => cellIndex === index))
+    .map((cell) => `column ${JSON.stringify(cell.trim())}: ignored, because its header is unknown`);
 }
 
 /** Blank rows and repeats of the header, which paged exports contain, are not data. */

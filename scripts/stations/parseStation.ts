@@ -44,11 +44,12 @@ export function toNewStation({
   };
 }
 
-/** Joins the address columns, without a part that the earlier parts already contain. */
+/** Joins the address columns, without a part that repeats an earlier one. */
 function formatAddress({ address, street, area, city, district }: Values): string | undefined {
   return [address, street, area, city, district].reduce((text, part) => {
     if (!text || !part) return text ?? part;
-    return text.toLowerCase().includes(part.toLowerCase()) ? text : `${text}, ${part}`;
+    const earlierParts = text.toLowerCase().split(/\s*[,-]\s*/);
+    return earlierParts.includes(part.toLowerCase()) ? text : `${text}, ${part}`;
   });
 }
 
@@ -58,6 +59,6 @@ function formatAddress({ address, street, area, city, district }: Values): strin
  */
 function parseOsmId({ osmType, osmId = '' }: Values): string | undefined {
   return [osmId, `${osmType}/${osmId}`]
-    .map((id) => id.toLowerCase())
+    .map((id) => id.toLowerCase().replace(/\.0$/, ''))
     .find((id) => OSM_ID_PATTERN.test(id));
 }

@@ -17,6 +17,7 @@ export async function readStationFile(filePath: string): Promise<StationList> {
 }
 
 export function parseStationFile(text: string): StationList {
+  if (text.trim() === '') throw new Error('The file is empty.');
   const isJson = /^\s*(\{|\[\s*\{)/.test(text);
   return validateRecords(isJson ? parseGeoJson(text) : parseCsv(text));
 }

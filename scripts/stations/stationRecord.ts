@@ -9,5 +9,10 @@ export interface StationRecord {
   error?: string;
 }
 
+export interface RecordList {
+  records: StationRecord[];
+  warnings: string[];
+}
+
 /** Invalid content of one record. Any other exception is a defect and stops the import. */
 export class RecordError extends Error {}

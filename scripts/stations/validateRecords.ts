@@ -4,20 +4,23 @@ import type { Coordinates } from '@domain/geo/coordinates';
 import { MAX_STATION_COUNT } from '@domain/stations/station';
 import { createPointIndex } from '@scripts/points/pointIndex';
 
+import type { Values } from './columns';
 import { hasSameName, MATCH_RADIUS_KM } from './matchStations';
 import { parseStation } from './parseStation';
 import type { ImportedStation } from './parseStation';
 import { RecordError } from './stationRecord';
-import type { StationRecord } from './stationRecord';
+import type { RecordList, StationRecord } from './stationRecord';
 
-/** A forecourt can hold a few stations. More on one point are a town centre or a filled-down cell. */
+/** A forecourt can hold a few stations. More indicate a town centre or a filled-down cell. */
 const MAX_STATIONS_PER_POINT = 3;
+/** Positions that agree to about 10 m are one point. */
+const POINT_DECIMAL_PLACES = 4;
 const MAX_LISTED_ITEM_COUNT = 100;
 const NEGATIVE_PATTERN = /^(no|n|false|0)$/i;
 
 export interface StationList {
   stations: ImportedStation[];
-  /** One line for each record that was left out. */
+  /** One line for each column or record that was left out. */
   warnings: string[];
 }
 
@@ -32,11 +35,11 @@ interface Messages {
 }
 
 /** Throws one error that lists every invalid record, so that a file can be fixed in one pass. */
-export function validateRecords(records: StationRecord[]): StationList {
+export function validateRecords({ records, warnings }: RecordList): StationList {
   if (records.length > MAX_STATION_COUNT) {
     throw new Error(`The file has ${records.length} stations; the limit is ${MAX_STATION_COUNT}.`);
   }
-  const messages: Messages = { errors: [], warnings: [] };
+  const messages: Messages = { errors: [], warnings: [...warnings] };
   const parsedRecords = removeRepeatedIds(parseRecords(records, messages), messages);
   const errors = [...messages.errors, ...findSharedPointErrors(parsedRecords)];
   if (errors.length > 0) throw new Error(`${formatList(errors, '\n')}\nNothing was imported.`);
@@ -50,8 +53,8 @@ function parseRecords(records: StationRecord[], { errors, warnings }: Messages):
   return records.flatMap(({ label, values, error: readError }) => {
     try {
       if (readError) throw new RecordError(readError);
-      if (NEGATIVE_PATTERN.test(values.sellsCng ?? '')) {
-        warnings.push(`${label}: skipped, because it does not sell CNG`);
+      if (!isCngStation(values)) {
+        warnings.push(`${label}: skipped, because it is not a CNG station`);
         return [];
       }
       const station = parseStation(values);
@@ -62,6 +65,11 @@ function parseRecords(records: StationRecord[], { errors, warnings }: Messages):
       return [];
     }
   });
+}
+
+/** A row with only a serial number or a footnote has no values. */
+function isCngStation(values: Values): boolean {
+  return Object.keys(values).length > 0 && !NEGATIVE_PATTERN.test(values.sellsCng ?? '');
 }
 
 function removeRepeatedIds(
@@ -102,7 +110,10 @@ function removeRepeatedStations(records: ParsedRecord[], { warnings }: Messages)
 
 function findSharedPointErrors(records: ParsedRecord[]): string[] {
   const labelsByPoint: Record<string, string[]> = {};
-  for (const { lat, lng, label } of records) (labelsByPoint[`${lat}, ${lng}`] ??= []).push(label);
+  for (const { lat, lng, label } of records) {
+    const point = `${lat.toFixed(POINT_DECIMAL_PLACES)}, ${lng.toFixed(POINT_DECIMAL_PLACES)}`;
+    (labelsByPoint[point] ??= []).push(label);
+  }
   return Object.entries(labelsByPoint)
     .filter(([, labels]) => labels.length > MAX_STATIONS_PER_POINT)
     .map(
