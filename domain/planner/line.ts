@@ -25,13 +25,17 @@ export function simplifyLine(line: Position[], toleranceDegrees: number): Positi
   return simplify(points, toleranceDegrees, true).map(({ x, y }) => [x, y]);
 }
 
-/** A spatial index of the bounding boxes of `lines`, which must not be empty. */
-export function createLineIndex(lines: Position[][]): Flatbush {
+/** Indexes the bounding boxes of `lines`, which must not be empty, enlarged by `bufferKm`. */
+export function createLineIndex(lines: Position[][], bufferKm = 0): Flatbush {
   const index = new Flatbush(lines.length, undefined, Float32Array);
   for (const line of lines) {
     const lngs = line.map(([lng]) => lng);
     const lats = line.map(([, lat]) => lat);
-    index.add(Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats));
+    const bounds = createRuler(line[0]).bufferBBox(
+      [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)],
+      bufferKm,
+    );
+    index.add(...bounds);
   }
   index.finish();
   return index;

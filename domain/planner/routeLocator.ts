@@ -26,14 +26,15 @@ type ExitSegment = Pick<RouteSegment, 'start' | 'end'>;
 export function createRouteLocator(route: Route): (station: Coordinates) => RouteLocation | null {
   const segments = route.segments.flatMap(getExitSegments);
   if (segments.length === 0) return () => null;
-  const index = createLineIndex(segments.map(({ start, end }) => [start.position, end.position]));
+  const lines = segments.map(({ start, end }) => [start.position, end.position]);
+  const index = createLineIndex(lines, MAX_DISTANCE_FROM_ROUTE_KM);
 
   return (station) => {
+    const nearbyIndices = index.search(station.lng, station.lat, station.lng, station.lat);
+    if (nearbyIndices.length === 0) return null;
     const position = toPosition(station);
     const ruler = createRuler(position);
-    const nearbySegments = index
-      .search(...ruler.bufferPoint(position, MAX_DISTANCE_FROM_ROUTE_KM))
-      .map((segmentIndex) => segments[segmentIndex]);
+    const nearbySegments = nearbyIndices.map((segmentIndex) => segments[segmentIndex]);
     const nearestSegment = findMinimum(nearbySegments, ({ start, end }) =>
       ruler.pointToSegmentDistance(position, start.position, end.position),
     );

@@ -33,13 +33,13 @@ export function searchGraph(graph: RoadGraph, query: GraphQuery): NodePath | nul
   const incomingEdges = new Int32Array(nodeCount);
   const settledFlags = new Uint8Array(nodeCount);
   const queue = new FlatQueue();
-  const estimateRemainingMinutes = createHeuristic(graph, query.destination);
+  const estimateMinutes = createHeuristic(graph);
 
   function relaxNode(node: number, minutes: number, incomingEdge: number): void {
     if (minutes >= nodeMinutes[node]) return;
     nodeMinutes[node] = minutes;
     incomingEdges[node] = incomingEdge;
-    queue.push(node, minutes + estimateRemainingMinutes(node));
+    queue.push(node, minutes + estimateMinutes(node, query.destination));
   }
 
   query.minutesBySourceNode.forEach((minutes, node) => relaxNode(node, minutes, NO_EDGE));
@@ -67,14 +67,14 @@ function popBelow(queue: FlatQueue, maxPriority: number): number | undefined {
 }
 
 /** A lower bound: a straight line at the top speed, with the shortest degrees in the graph. */
-function createHeuristic(graph: RoadGraph, [lng, lat]: Position): (node: number) => number {
+export function createHeuristic(graph: RoadGraph): (node: number, target: Position) => number {
   const { nodeLngs, nodeLats, spatialIndex } = graph;
   const highestLat = Math.max(Math.abs(spatialIndex.minY), Math.abs(spatialIndex.maxY));
-  const minutesPerLng = getDriveMinutes(createRuler([lng, highestLat]).kx, MAX_SPEED_KMH);
-  const minutesPerLat = getDriveMinutes(createRuler([lng, 0]).ky, MAX_SPEED_KMH);
-  return (node) => {
-    const eastMinutes = (nodeLngs[node] - lng) * minutesPerLng;
-    const northMinutes = (nodeLats[node] - lat) * minutesPerLat;
+  const minutesPerLng = getDriveMinutes(createRuler([0, highestLat]).kx, MAX_SPEED_KMH);
+  const minutesPerLat = getDriveMinutes(createRuler([0, 0]).ky, MAX_SPEED_KMH);
+  return (node, target) => {
+    const eastMinutes = (nodeLngs[node] - target[0]) * minutesPerLng;
+    const northMinutes = (nodeLats[node] - target[1]) * minutesPerLat;
     return Math.sqrt(eastMinutes * eastMinutes + northMinutes * northMinutes);
   };
 }
