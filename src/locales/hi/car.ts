@@ -1,0 +1,3 @@
+import type { en } from '@/locales/en';
+
+export const car: typeof en.car = {};
