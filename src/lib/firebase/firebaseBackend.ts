@@ -1,0 +1,29 @@
+import { serverTimestamp } from 'firebase/firestore/lite';
+import { httpsCallable } from 'firebase/functions';
+
+import type { Backend } from '@/lib/backend/backend';
+import type { CallableResponse } from '@domain/callables';
+
+import { fetchStations } from './fetchStations';
+import { createFirebaseAccountClient } from './firebaseAccountClient';
+import type { FirebaseClients } from './firebaseClients';
+import { createOwnedCollection } from './ownedCollection';
+import { awaitRequest } from './request';
+
+export function createFirebaseBackend(clients: FirebaseClients): Backend {
+  const { firestore, functions } = clients;
+  const createdAt = serverTimestamp();
+  return {
+    async callFunction(name, request, options) {
+      const callable = httpsCallable<unknown, CallableResponse<typeof name>>(functions, name);
+      // The SDK sends an undefined field as null, which an optional field's schema rejects.
+      const definedFields: unknown = JSON.parse(JSON.stringify(request));
+      return (await awaitRequest(callable(definedFields), options?.timeoutMs)).data;
+    },
+    fetchStations: (updatedSince) => fetchStations(firestore, updatedSince),
+    account: createFirebaseAccountClient(clients),
+    vehicles: createOwnedCollection(firestore, 'vehicles'),
+    trips: createOwnedCollection(firestore, 'trips', { createdAt }),
+    corrections: createOwnedCollection(firestore, 'corrections', { createdAt, state: 'pending' }),
+  };
+}

@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { FirebaseOptions } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { appStateVisibility } from './device/appVisibility';
+import { systemLinkOpener } from './device/linkOpener';
+import { netInfoNetworkMonitor } from './device/networkMonitor';
+import { createFirebaseBackend } from './firebase/firebaseBackend';
+import { createFirebaseClients } from './firebase/firebaseClients';
+import type { FirebaseClients } from './firebase/firebaseClients';
+import { expoLocationProvider } from './location/expoLocationProvider';
+import { NativeMapView } from './map/NativeMapView';
+import type { Services } from './services';
+import { createSignInBrowser } from './signIn/signInBrowser';
+
+export function createPhoneFirebaseClients(options: FirebaseOptions): FirebaseClients {
+  return createFirebaseClients(options, getReactNativePersistence(AsyncStorage));
+}
+
+export function createPhoneServices(clients: FirebaseClients, signInUrl: string): Services {
+  return {
+    backend: createFirebaseBackend(clients),
+    signInBrowser: createSignInBrowser(signInUrl),
+    storage: AsyncStorage,
+    network: netInfoNetworkMonitor,
+    appVisibility: appStateVisibility,
+    location: expoLocationProvider,
+    links: systemLinkOpener,
+    MapView: NativeMapView,
+  };
+}
