@@ -1,0 +1,19 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactNode } from 'react';
+
+import type { ColorName } from '@/constants/colors';
+import { useTheme } from '@/hooks/useTheme';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside it carries the accessibility label. */
+export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createStyleHook } from '@/hooks/useTheme';
+import type { Language } from '@domain/language';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  accessibilityLabel: string;
+  options: readonly { value: Value; label: string; language?: Language }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="label"
+                align="center"
+                color={isSelected ? 'text' : 'textMuted'}
+                language={option.language}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  track: { flexDirection: 'row', borderRadius: RADIUS.xl, backgroundColor: colors.fill },
+  target: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.xl - SPACING.xs,
+  },
+  selected: { backgroundColor: colors.background, boxShadow: shadows.card },
+}));
