@@ -1,0 +1,10 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Screen, ScreenHeader } from '@/components/ui/primitives';
+
+export function FlagReportScreen(
+  props: StaticScreenProps<{ reportId: string; stationId: string }>,
+): ReactNode {
+  return <Screen header={<ScreenHeader title="" />}>{null}</Screen>;
+}

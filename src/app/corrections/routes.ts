@@ -1,0 +1,11 @@
+import { SHEET_OPTIONS } from '@/app/navigation/sheetOptions';
+
+import { AddStationScreen } from './AddStationScreen';
+import { FlagReportScreen } from './FlagReportScreen';
+import { SuggestCorrectionScreen } from './SuggestCorrectionScreen';
+
+export const correctionRoutes = {
+  AddStation: AddStationScreen,
+  FlagReport: { screen: FlagReportScreen, options: SHEET_OPTIONS },
+  SuggestCorrection: SuggestCorrectionScreen,
+};

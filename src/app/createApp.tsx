@@ -1,0 +1,28 @@
+import * as SplashScreen from 'expo-splash-screen';
+import type { ComponentType, ReactNode } from 'react';
+
+import type { Services } from '@/lib/services';
+import { createRuntime, type Runtime } from '@/store/runtime';
+
+import { AppProviders } from './AppProviders';
+import { AppNavigation } from './navigation/AppNavigation';
+
+interface App {
+  RootComponent: ComponentType;
+  runtime: Runtime;
+}
+
+/** Call at the entry module's top level: a headless launch runs that module and mounts nothing. */
+export function createApp(services: Services): App {
+  void SplashScreen.preventAutoHideAsync();
+  const runtime = createRuntime(services);
+
+  function RootComponent(): ReactNode {
+    return (
+      <AppProviders runtime={runtime}>
+        <AppNavigation />
+      </AppProviders>
+    );
+  }
+  return { RootComponent, runtime };
+}
