@@ -15,6 +15,9 @@ export const DEFAULT_PORTS = {
   tasks: 9499,
 };
 
+/** Tests use other ports than `npm run dev`, so that both can run at once. */
+export const TEST_PORT_OFFSET = '10000';
+
 export type DevPorts = typeof DEFAULT_PORTS;
 
 /** Adds `offset` to every port, so that several checkouts can run on one machine. */

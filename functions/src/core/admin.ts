@@ -1,4 +1,4 @@
-import { initializeApp } from 'firebase-admin/app';
+import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import type { Auth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -9,9 +9,9 @@ export interface AdminClients {
   firestore: Firestore;
 }
 
-/** Connects to the project named by the Admin SDK's environment variables. Call once a process. */
+/** Connects to the project named by the Admin SDK's environment variables. */
 export function createAdminClients(): AdminClients {
-  const app = initializeApp();
+  const app = initializeApp(undefined, `vaaro-${getApps().length}`);
   const firestore = getFirestore(app);
   firestore.settings({ ignoreUndefinedProperties: true });
   return { auth: getAuth(app), firestore };

@@ -1,8 +1,8 @@
 import { startEmulators } from '@dev/emulators/startEmulators';
+import { TEST_PORT_OFFSET } from '@dev/ports';
 
 export default async function setUpEmulators() {
-  // Differs from the ports of `npm run dev`, so that both can run at once.
-  process.env.VAARO_PORT_OFFSET ??= '10000';
+  process.env.VAARO_PORT_OFFSET ??= TEST_PORT_OFFSET;
   const emulators = await startEmulators();
   return () => emulators.stop();
 }

@@ -1,0 +1,51 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { createAdminClients } from '@functions/core/admin';
+import { buildGazetteer } from '@scripts/gazetteer/buildGazetteer';
+import { buildRoadData } from '@scripts/roads/buildRoadData';
+
+import type { RunningServer } from './childProcess';
+import {
+  getEmulatorDataDirectory,
+  getEmulatorDirectory,
+  startEmulators,
+} from './emulators/startEmulators';
+import { generateRoads } from './sample/generateRoads';
+import { seedDatabase } from './sample/seedDatabase';
+
+interface BackendOptions {
+  host?: string;
+  /** Each file replaces that part of the sample. */
+  stationsFile?: string;
+  roadsFile?: string;
+}
+
+/** Starts the emulators and resolves once they are seeded. */
+export async function startBackend(options: BackendOptions = {}): Promise<RunningServer> {
+  const outputDirectory = getEmulatorDataDirectory();
+  const roadsFile = options.roadsFile ?? (await writeSampleRoads());
+  await buildRoadData({ roadsFile, outputDirectory });
+  await buildGazetteer({ outputDirectory });
+
+  const emulators = await startEmulators(options.host);
+  try {
+    const reportRefresher = await seedDatabase(createAdminClients(), options);
+    return {
+      async stop() {
+        await reportRefresher.stop();
+        await emulators.stop();
+      },
+    };
+  } catch (error) {
+    await emulators.stop();
+    throw error;
+  }
+}
+
+async function writeSampleRoads(): Promise<string> {
+  const roadsFile = join(getEmulatorDirectory(), 'sample-roads.geojson');
+  await mkdir(getEmulatorDirectory(), { recursive: true });
+  await writeFile(roadsFile, JSON.stringify(generateRoads()));
+  return roadsFile;
+}
