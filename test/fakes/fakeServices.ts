@@ -1,0 +1,33 @@
+import { createFakeBackend } from './fakeBackend';
+import { createFakeLocation } from './fakeLocation';
+import { FakeMapView } from './FakeMapView';
+import { createFakeObservable } from './fakeObservable';
+import { createFakeSignInBrowser } from './fakeSignInBrowser';
+import { createFakeStorage } from './fakeStorage';
+
+/**
+ * `options` also takes those of `createFakeBackend` and `createFakeLocation`. Without a `storage`,
+ * the driver has finished onboarding in `language`.
+ */
+export function createFakeServices(options = {}) {
+  const network = createFakeObservable(options.isOnline ?? true);
+  return {
+    backend: createFakeBackend(network, options),
+    signInBrowser: createFakeSignInBrowser(),
+    storage: options.storage ?? createOnboardedStorage(options.language),
+    network,
+    appVisibility: createFakeObservable(options.isForeground ?? true),
+    location: createFakeLocation(options),
+    links: {
+      openUrl: jest.fn(async () => undefined),
+      openSystemSettings: jest.fn(async () => undefined),
+      shareText: jest.fn(async () => undefined),
+    },
+    MapView: options.MapView ?? FakeMapView,
+  };
+}
+
+function createOnboardedStorage(language = 'en') {
+  const state = { language, appearance: 'system', isOnboarded: true };
+  return createFakeStorage({ 'vaaro/settings': JSON.stringify({ version: 1, state }) });
+}
