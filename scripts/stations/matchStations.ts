@@ -9,7 +9,7 @@ import type { ImportedStation } from './parseStation';
 export const MATCH_RADIUS_KM = 0.03;
 
 export interface StoredStation extends Omit<StationDocument, 'updatedAt'> {
-  /** The position in the file that created the station. It still matches after a moderator's move. */
+  /** The position at the first import. A row still matches it after a moderator's move. */
   importedPosition?: Coordinates;
 }
 

@@ -44,6 +44,10 @@ export function toNewStation({
   };
 }
 
+export function hasUnusableId(values: Values): boolean {
+  return values.osmId !== undefined && !values.externalId && !parseOsmId(values);
+}
+
 /** Joins the address columns, without a part that repeats an earlier one. */
 function formatAddress({ address, street, area, city, district }: Values): string | undefined {
   return [address, street, area, city, district].reduce((text, part) => {

@@ -29,7 +29,7 @@ type LoadedStation = StoredStation & { snapshot: QueryDocumentSnapshot };
 type Write = (batch: WriteBatch) => void;
 type ProgressListener = (writtenCount: number, writeCount: number) => void;
 
-/** Creates the new `stations` and updates the changed ones. Idempotent, so a failed run can be repeated. */
+/** Creates the new `stations` and updates the changed ones. A failed run can be repeated. */
 export async function saveStations(
   firestore: Firestore,
   stations: ImportedStation[],

@@ -6,7 +6,7 @@ import { createPointIndex } from '@scripts/points/pointIndex';
 
 import type { Values } from './columns';
 import { hasSameName, MATCH_RADIUS_KM } from './matchStations';
-import { parseStation } from './parseStation';
+import { hasUnusableId, parseStation } from './parseStation';
 import type { ImportedStation } from './parseStation';
 import { RecordError } from './stationRecord';
 import type { RecordList, StationRecord } from './stationRecord';
@@ -39,7 +39,7 @@ export function validateRecords({ records, warnings }: RecordList): StationList 
   if (records.length > MAX_STATION_COUNT) {
     throw new Error(`The file has ${records.length} stations; the limit is ${MAX_STATION_COUNT}.`);
   }
-  const messages: Messages = { errors: [], warnings: [...warnings] };
+  const messages: Messages = { errors: [], warnings: [...warnings, ...getIdWarnings(records)] };
   const parsedRecords = removeRepeatedIds(parseRecords(records, messages), messages);
   const errors = [...messages.errors, ...findSharedPointErrors(parsedRecords)];
   if (errors.length > 0) throw new Error(`${formatList(errors, '\n')}\nNothing was imported.`);
@@ -120,6 +120,14 @@ function findSharedPointErrors(records: ParsedRecord[]): string[] {
       ([point, labels]) =>
         `${formatList(labels, ', ')}: ${labels.length} stations share the point ${point}; the limit is ${MAX_STATIONS_PER_POINT}`,
     );
+}
+
+function getIdWarnings(records: StationRecord[]): string[] {
+  const record = records.find(({ values }) => hasUnusableId(values));
+  if (!record) return [];
+  return [
+    `${record.label}: id "${record.values.osmId}" does not form an OpenStreetMap id such as "node/123"; such stations are matched by position`,
+  ];
 }
 
 function formatRepeatWarning(record: ParsedRecord, firstRecord: ParsedRecord): string {

@@ -43,7 +43,7 @@ const SPELLING_RULES: Rule[] = [
   [/([a-z])\1+/g, '$1'],
 ];
 
-/** Reduces `text` in Latin, Gujarati or Devanagari script to Latin words that approximate its sound. */
+/** Reduces Latin, Gujarati or Devanagari `text` to Latin words that approximate its sound. */
 export function toPhoneticKey(text: string): string {
   const latinText = applyRules(text.toLowerCase().normalize('NFD'), LOAN_SIGN_RULES)
     .replace(/\p{Script=Gujarati}+/gu, (word) => transliterateWord(word, 'gujarati'))

@@ -190,6 +190,11 @@ describe('a new station', () => {
   });
 });
 
+it('warns about an id that a spreadsheet has rounded', () => {
+  const { warnings } = parseLines('osm_type,osm_id,lat,lng', 'node,1.26E+10,23.03,72.57');
+  expect(warnings).toEqual([expect.stringContaining('row 2: id "1.26E+10"')]);
+});
+
 describe('repeated rows', () => {
   it('with one name within 30 m become one station', () => {
     expect(parseLines(HEADER, 'Paldi CNG,23.03,72.57', 'PALDI CNG,23.0302,72.57').stations).toEqual(
