@@ -1,4 +1,5 @@
 // File layout: one line of JSON (`FileHeader`), then the bytes of each section in header order.
+// Every part is padded to `ALIGNMENT_BYTES`, so that the loaded arrays are views, not copies.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Flatbush from 'flatbush';
@@ -6,7 +7,13 @@ import Flatbush from 'flatbush';
 import type { RoadGraph } from './roadGraph';
 
 /** Increment when `RoadGraph` or the order of `ROAD_CLASSES` changes. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
+const ALIGNMENT_BYTES = 8;
+
+interface ViewConstructor<View> {
+  new (buffer: ArrayBufferLike, byteOffset: number, length: number): View;
+  BYTES_PER_ELEMENT: number;
+}
 
 interface FileHeader {
   version: number;
@@ -30,40 +37,42 @@ export function serializeRoadGraph({ isSample, spatialIndex, ...arrays }: RoadGr
   const body: Buffer[] = [];
   for (const [name, { buffer, byteOffset, byteLength }] of Object.entries(sections)) {
     header.byteRanges[name] = [header.bodyByteLength, header.bodyByteLength + byteLength];
-    header.bodyByteLength += byteLength;
+    header.bodyByteLength += alignLength(byteLength);
     body.push(Buffer.from(buffer, byteOffset, byteLength));
   }
-  return Buffer.concat([Buffer.from(`${JSON.stringify(header)}\n`), ...body]);
+  const parts = [Buffer.from(`${JSON.stringify(header)}\n`), ...body];
+  return Buffer.concat(parts.map((part) => Buffer.concat([part], alignLength(part.length))));
 }
 
 export function readRoadGraph(dataDirectory: string): RoadGraph {
   const { header, body } = readGraphFile(getRoadGraphPath(dataDirectory));
-  // The copy aligns each section for its element type.
-  const copySection = (name: keyof RoadGraph): ArrayBuffer =>
-    new Uint8Array(body.subarray(...header.byteRanges[name])).buffer;
+  function createView<View>(name: keyof RoadGraph, ViewType: ViewConstructor<View>): View {
+    const { buffer, byteOffset, byteLength } = body.subarray(...header.byteRanges[name]);
+    return new ViewType(buffer, byteOffset, byteLength / ViewType.BYTES_PER_ELEMENT);
+  }
   return {
     isSample: header.isSample,
-    nodeLngs: new Float32Array(copySection('nodeLngs')),
-    nodeLats: new Float32Array(copySection('nodeLats')),
-    nodeInterchangeFlags: new Uint8Array(copySection('nodeInterchangeFlags')),
-    outgoingOffsets: new Uint32Array(copySection('outgoingOffsets')),
-    outgoingEdges: new Uint32Array(copySection('outgoingEdges')),
-    edgeStartNodes: new Uint32Array(copySection('edgeStartNodes')),
-    edgeEndNodes: new Uint32Array(copySection('edgeEndNodes')),
-    edgeMinutes: new Float32Array(copySection('edgeMinutes')),
-    edgeRoadClasses: new Uint8Array(copySection('edgeRoadClasses')),
-    edgeOneWayFlags: new Uint8Array(copySection('edgeOneWayFlags')),
-    coordinateOffsets: new Uint32Array(copySection('coordinateOffsets')),
-    coordinates: new Float32Array(copySection('coordinates')),
-    spatialIndex: Flatbush.from(copySection('spatialIndex')),
+    nodeLngs: createView('nodeLngs', Float32Array),
+    nodeLats: createView('nodeLats', Float32Array),
+    nodeInterchangeFlags: createView('nodeInterchangeFlags', Uint8Array),
+    outgoingOffsets: createView('outgoingOffsets', Uint32Array),
+    outgoingEdges: createView('outgoingEdges', Uint32Array),
+    edgeStartNodes: createView('edgeStartNodes', Uint32Array),
+    edgeEndNodes: createView('edgeEndNodes', Uint32Array),
+    edgeMinutes: createView('edgeMinutes', Float32Array),
+    edgeRoadClasses: createView('edgeRoadClasses', Uint8Array),
+    edgeOneWayFlags: createView('edgeOneWayFlags', Uint8Array),
+    coordinateOffsets: createView('coordinateOffsets', Uint32Array),
+    coordinates: createView('coordinates', Float32Array),
+    spatialIndex: Flatbush.from(body.buffer, createView('spatialIndex', Uint8Array).byteOffset),
   };
 }
 
 function readGraphFile(path: string): { header: FileHeader; body: Buffer } {
   const file = readFileSync(path);
-  const bodyOffset = file.indexOf('\n') + 1;
-  const header: FileHeader = JSON.parse(file.toString('utf8', 0, bodyOffset));
-  const body = file.subarray(bodyOffset);
+  const headerLength = file.indexOf('\n') + 1;
+  const header: FileHeader = JSON.parse(file.toString('utf8', 0, headerLength));
+  const body = file.subarray(alignLength(headerLength));
   if (header.version !== FORMAT_VERSION || header.bodyByteLength !== body.length) {
     throw new Error(
       `${path} has format version ${header.version} and ${body.length} data bytes; expected ` +
@@ -71,4 +80,8 @@ function readGraphFile(path: string): { header: FileHeader; body: Buffer } {
     );
   }
   return { header, body };
+}
+
+function alignLength(byteLength: number): number {
+  return Math.ceil(byteLength / ALIGNMENT_BYTES) * ALIGNMENT_BYTES;
 }

@@ -3,6 +3,7 @@ import FlatQueue from 'flatqueue';
 import { createRuler } from '@domain/planner/line';
 import type { Position } from '@domain/planner/line';
 import { getDriveMinutes } from '@domain/planner/route';
+import { memoizeLatest } from '@functions/core/memoizeLatest';
 
 import { MAX_SPEED_KMH, MOTORWAY_CLASS } from './roadClasses';
 import { getOppositeNode } from './roadGraph';
@@ -25,13 +26,19 @@ interface NodePath {
   edges: number[];
 }
 
+// A search is synchronous, so all searches share these arrays instead of allocating megabytes each.
+const getSearchArrays = memoizeLatest(({ nodeLats }: RoadGraph) => ({
+  nodeMinutes: new Float64Array(nodeLats.length),
+  incomingEdges: new Int32Array(nodeLats.length),
+  settledFlags: new Uint8Array(nodeLats.length),
+}));
+
 /** Finds the fastest path from a source node to a target node by A*. */
 export function searchGraph(graph: RoadGraph, query: GraphQuery): NodePath | null {
   const { outgoingOffsets, outgoingEdges, edgeMinutes, edgeRoadClasses } = graph;
-  const nodeCount = graph.nodeLats.length;
-  const nodeMinutes = new Float64Array(nodeCount).fill(Infinity);
-  const incomingEdges = new Int32Array(nodeCount);
-  const settledFlags = new Uint8Array(nodeCount);
+  const { nodeMinutes, incomingEdges, settledFlags } = getSearchArrays(graph);
+  nodeMinutes.fill(Infinity);
+  settledFlags.fill(0);
   const queue = new FlatQueue();
   const estimateMinutes = createHeuristic(graph);
 
