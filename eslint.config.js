@@ -1,12 +1,33 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
-const i18next = require('eslint-plugin-i18next');
 
 const DEV_IMPORTS = ['@dev/*', '@test/*'];
 const SERVER_IMPORTS = ['@functions/*', '@scripts/*', 'firebase-admin', 'firebase-admin/*'];
 const UI_IMPORTS = ['@/app/*', '@/components/*', '@/hooks/*'];
 const HEADLESS_IMPORTS = ['@/car/*', '@/reminders/*'];
 const IO_IMPORTS = ['node:*', 'firebase', 'firebase/*', 'firebase-*', 'expo-*', 'react', 'react-*'];
+
+const LETTER = '/[A-Za-z\\u0900-\\u0AFF]/';
+const TEXT_NAME = '/^(message|description|placeholder|text|suffix)$|(label|title|hint)$/i';
+const TEXT_ATTRIBUTE = `JSXAttribute[name.name=${TEXT_NAME}][name.name!=enterKeyHint]`;
+const WORDS = `:matches(Literal[value=type(string)][value=${LETTER}], TemplateLiteral:has(> TemplateElement[value.raw=${LETTER}]))`;
+
+/** The nodes whose direct string child, or either branch of a condition, a user reads. */
+const UI_TEXT_PARENTS = [
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+  TEXT_ATTRIBUTE,
+  `${TEXT_ATTRIBUTE} > JSXExpressionContainer`,
+  `JSXAttribute Property[key.name=${TEXT_NAME}]`,
+  'CallExpression[callee.name=/^show.+Toast$/]',
+];
+
+const LITERAL_UI_TEXT = [
+  `JSXText[value=${LETTER}]`,
+  ...UI_TEXT_PARENTS.flatMap((parent) => [
+    `${parent} > ${WORDS}`,
+    `${parent} > :matches(ConditionalExpression, LogicalExpression) > ${WORDS}`,
+  ]),
+].map((selector) => ({ selector, message: 'UI text must come from the tables in src/locales.' }));
 
 /** Parent-relative imports are rejected everywhere, so the alias patterns cover every import. */
 function restrictImports(files, forbiddenImports) {
@@ -50,27 +71,8 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/**/*.tsx'],
-    plugins: { i18next },
-    rules: {
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: [
-              '.*[lL]abel',
-              '.*[tT]itle',
-              '.*[hH]int',
-              'message',
-              'description',
-              'placeholder',
-            ],
-          },
-          'object-properties': { include: ['label', 'title', 'message', 'description'] },
-        },
-      ],
-    },
+    files: ['src/**'],
+    rules: { 'no-restricted-syntax': ['error', ...LITERAL_UI_TEXT] },
   },
   {
     files: ['**/*.config.js'],

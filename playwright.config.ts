@@ -7,8 +7,9 @@ import { getConfiguredPorts, TEST_PORT_OFFSET } from './dev/ports';
 process.env.VAARO_PORT_OFFSET ??= TEST_PORT_OFFSET;
 
 function findChromium(): string {
+  const searchPath: string = process.env.PATH ?? '';
   const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
-    (process.env.PATH ?? '').split(delimiter).map((directory) => join(directory, name)),
+    searchPath.split(delimiter).map((directory) => join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH.');

@@ -12,6 +12,7 @@ export default defineConfig({
   resolve: { alias },
   cacheDir: '.cache/vite',
   test: {
+    silent: 'passed-only',
     projects: [
       {
         extends: true,
