@@ -1,15 +1,7 @@
-import { encode } from '@googlemaps/polyline-codec';
-
-import { MAX_POLYLINE_LENGTH } from '@domain/trips/plan';
-
-import { simplifyLine } from './line';
 import type { Position } from './line';
 
 /** The speed off the road graph: to and from a station, the origin or the destination. */
 export const LOCAL_SPEED_KMH = 30;
-
-/** About 50 m. */
-const POLYLINE_TOLERANCE_DEGREES = 0.0005;
 
 export interface RoutePoint {
   position: Position;
@@ -39,13 +31,4 @@ export function getDriveMinutes(distanceKm: number, speedKmh: number): number {
 
 export function roundKm(distanceKm: number): number {
   return Math.round(distanceKm * 10) / 10;
-}
-
-/** Encodes `route`, simplified until the result is shorter than `MAX_POLYLINE_LENGTH`. */
-export function encodeRoute({ segments }: Route): string {
-  const line = [segments[0].start.position, ...segments.map(({ end }) => end.position)];
-  for (let tolerance = POLYLINE_TOLERANCE_DEGREES; ; tolerance *= 2) {
-    const polyline = encode(simplifyLine(line, tolerance).map(([lng, lat]) => [lat, lng]));
-    if (polyline.length < MAX_POLYLINE_LENGTH) return polyline;
-  }
 }
