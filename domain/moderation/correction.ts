@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { documentIdSchema } from '@domain/documentId';
 import { latitudeSchema, longitudeSchema } from '@domain/geo/coordinates';
+import type { StationFields } from '@domain/stations/station';
 
 export const MAX_CORRECTION_TEXT_LENGTH = 300;
 
@@ -27,3 +28,26 @@ export const correctionFieldsSchema = z.discriminatedUnion('kind', [
 
 /** A driver creates `corrections/{id}` with these fields, `userId`, `state` and `createdAt`. */
 export type CorrectionFields = z.infer<typeof correctionFieldsSchema>;
+export type CorrectionKind = CorrectionFields['kind'];
+export type CorrectionState = 'pending' | 'approved' | 'rejected';
+
+/** A correction as moderators see it: no user id. */
+export type PendingCorrection = CorrectionFields & { id: string; createdAt: number };
+
+/** The station values that `correction` proposes. For `other`, the moderator makes the edit. */
+export function getSuggestedValues(correction: CorrectionFields): Partial<StationFields> {
+  switch (correction.kind) {
+    case 'new_station':
+      return { name: correction.text, lat: correction.lat, lng: correction.lng };
+    case 'wrong_location':
+      return { lat: correction.lat, lng: correction.lng };
+    case 'closed':
+      return { status: 'closed' };
+    case 'other':
+      return {};
+  }
+}
+
+export function getCorrectedStationId(correction: CorrectionFields): string | undefined {
+  return correction.kind === 'new_station' ? undefined : correction.stationId;
+}
