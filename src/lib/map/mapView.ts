@@ -12,6 +12,15 @@ export interface MapMarker extends Coordinates {
   accessibilityLabel: string;
 }
 
+/** The props of an adapter's memoised marker. The user's position is a marker without a label. */
+export interface MarkerViewProps extends Omit<MapMarker, 'accessibilityLabel'> {
+  accessibilityLabel?: string;
+}
+
+export const USER_MARKER_ID = 'user-position';
+
+export const NO_PADDING = { top: 0, bottom: 0 };
+
 export interface MapLine {
   /** `gap` is the part of a route that the vehicle cannot cover. */
   kind: 'route' | 'gap';
@@ -34,7 +43,7 @@ export interface MapViewProps {
   padding?: { top: number; bottom: number };
   /** Defaults to true. */
   isInteractive?: boolean;
-  /** Called with the visible bounds once the map is ready and after each movement ends. */
+  /** Called with the bounds inside `padding` once the map is ready and after each movement. */
   onBoundsChange?: (bounds: Bounds) => void;
   onMarkerPress?: (markerId: string) => void;
 }
