@@ -7,6 +7,7 @@ export const DEFAULT_PORTS = {
   phoneMetro: 8081,
   preview: 8082,
   smtp: 2525,
+  inbox: 2580,
   // The Firebase CLI opens these for its own use.
   firestoreWebsocket: 9150,
   hub: 4400,
