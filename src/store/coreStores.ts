@@ -29,14 +29,19 @@ export function createCoreStores(services: Services): CoreStores {
   const clock = createClockStore(services, device);
   const settings = createSettingsStore(services);
   const stations = createStationStore(services);
+  const favorites = createFavoriteStore(services);
+  const session = createSessionStore(services, device, settings);
+  session.subscribe(({ deletedUserId }, previous) => {
+    if (deletedUserId !== previous.deletedUserId) favorites.getState().clearFavorites();
+  });
   subscribeToResume(device, () => void stations.getState().syncStationsIfStale());
   return {
     clock,
     device,
     estimates: createEstimateStore(services, clock, stations),
-    favorites: createFavoriteStore(services),
+    favorites,
     location: createLocationStore(services),
-    session: createSessionStore(services, device, settings),
+    session,
     settings,
     stations,
     typicalWaits: createTypicalWaitStore(services, clock),

@@ -12,7 +12,9 @@ import { createFakeObservable } from './fakeObservable';
  */
 export function createFakeBackend(network, options = {}) {
   const { stations = [buildStation()], estimates = [], typicalMinutes = {} } = options;
-  const data = { stations, estimates, typicalMinutes, profile: { role: options.role ?? 'driver' } };
+  const { role = 'driver', language = 'en' } = options;
+  const profile = { role, language, ...options.profile };
+  const data = { stations, estimates, typicalMinutes, profile };
   const userId = createFakeObservable(options.userId ?? null);
   const callables = { ...createReadCallables(data), ...options.callables };
 
