@@ -7,6 +7,7 @@ import { AccountCard } from '@/components/ui/account/AccountCard';
 import { ContributionRows } from '@/components/ui/corrections/ContributionRows';
 import { Screen, Section, TabHeader, Text } from '@/components/ui/primitives';
 import { ReminderRow } from '@/components/ui/reminders/ReminderRow';
+import { AboutSection } from '@/components/ui/settings/AboutSection';
 import { AppearancePicker } from '@/components/ui/settings/AppearancePicker';
 import { LanguagePicker } from '@/components/ui/settings/LanguagePicker';
 
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
         <ReminderRow />
         <ContributionRows />
       </Section>
+      <AboutSection />
       <AccountActions />
       <Text variant="caption" color="textMuted" align="center">
         {t('settings.version', { version: Constants.expoConfig?.version })}
