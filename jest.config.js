@@ -20,6 +20,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'sonner-native',
   'supercluster',
+  'cheap-ruler',
   '(geo)?kdbush',
   'tinyqueue',
   'p-limit',

@@ -15,7 +15,9 @@ export function createQueryClient({ device, session }: CoreStores): QueryClient 
   });
   subscribeToResume(device, () => void queryClient.refetchQueries({ type: 'active', stale: true }));
   session.subscribe(({ userId }, previous) => {
-    if (userId !== previous.userId) void queryClient.resetQueries();
+    if (userId === previous.userId) return;
+    // A response may depend on who asked, unless its query sets `meta.isPublic`.
+    void queryClient.resetQueries({ predicate: (query) => !query.meta?.isPublic });
   });
   return queryClient;
 }
