@@ -1,0 +1,40 @@
+import * as z from 'zod';
+
+import type { Services } from '@/lib/services';
+import type { CoreStores } from '@/store/coreStores';
+import { createPersistedStore, type PersistedStore } from '@/store/persistedStore';
+import { isTimerExpired, queueTimerSchema } from '@domain/reports/queueTimer';
+
+const schema = z.object({ timer: queueTimerSchema.nullable() });
+
+interface QueueTimerState extends z.infer<typeof schema> {
+  /** Replaces a timer that runs for another station. */
+  startTimer(stationId: string): void;
+  clearTimer(): void;
+}
+
+export type QueueTimerStore = PersistedStore<QueueTimerState>;
+
+/** Measures the driver's own wait. It holds a station id and a start time, and no position. */
+export function createQueueTimerStore(
+  { storage }: Services,
+  { clock }: CoreStores,
+): QueueTimerStore {
+  const store = createPersistedStore<QueueTimerState>(
+    { storage, name: 'queueTimer', version: 1, schema },
+    (set) => ({
+      timer: null,
+      startTimer(stationId) {
+        clock.getState().updateNow();
+        set({ timer: { stationId, startedAt: clock.getState().now } });
+      },
+      clearTimer: () => set({ timer: null }),
+    }),
+  );
+
+  clock.subscribe(({ now }) => {
+    const { timer, clearTimer } = store.getState();
+    if (timer && isTimerExpired(timer, now)) clearTimer();
+  });
+  return store;
+}
