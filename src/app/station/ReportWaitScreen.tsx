@@ -1,10 +1,28 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenHeader } from '@/components/ui/primitives';
+import { Sheet } from '@/components/ui/primitives';
+import { ReportSheet } from '@/components/ui/report/ReportSheet';
+import { ClosedStation } from '@/components/ui/station/ClosedStation';
+import { MissingStation } from '@/components/ui/station/MissingStation';
+import { useStationName } from '@/hooks/station/useStationName';
+import { useStation } from '@/hooks/useStation';
 
-export function ReportWaitScreen(
-  props: StaticScreenProps<{ stationId: string; isConfirmation?: boolean }>,
-): ReactNode {
-  return <Screen header={<ScreenHeader title="" />}>{null}</Screen>;
+type ReportWaitScreenProps = StaticScreenProps<{ stationId: string; isConfirmation?: boolean }>;
+
+export function ReportWaitScreen({ route }: ReportWaitScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { stationId, isConfirmation = false } = route.params;
+  const station = useStation(stationId);
+  const stationName = useStationName(stationId);
+  if (station && station.status !== 'closed') {
+    // A reminder can change the params of the open route; the key resets the form.
+    return <ReportSheet key={stationId} station={station} isConfirmation={isConfirmation} />;
+  }
+  return (
+    <Sheet title={t('station.reportWait')} subtitle={stationName}>
+      {station ? <ClosedStation /> : <MissingStation />}
+    </Sheet>
+  );
 }

@@ -1,1 +1,46 @@
-export const station = {};
+export const station = {
+  reportWait: 'Report wait',
+  reportRange: 'You can report within {{limit}} m of the pump.',
+  addFavorite: 'Add to favourites',
+  removeFavorite: 'Remove from favourites',
+  sharedWait: '{{summary}} (reported at {{time}} on Vaaro)',
+  closedMessage: 'This pump no longer sells CNG. Look for another one on the map.',
+  missing: {
+    title: 'Pump not found',
+    message: 'The link may be wrong or old. Look for the pump on the map.',
+    openMap: 'Open the map',
+    failedTitle: 'Could not load this pump',
+  },
+  estimate: {
+    title: 'Wait estimate',
+    fresh: 'Fresh',
+    stale: 'Stale',
+    basis_one: '{{count}} report · {{age}}',
+    basis_other: '{{count}} reports · latest {{age}}',
+    noGasAge: 'Last reported {{age}}',
+    invitation: 'At this pump? Tell others the wait.',
+  },
+  typical: {
+    weekday: 'Typical wait, weekdays',
+    weekend: 'Typical wait, weekends',
+    best: 'Shortest around {{time}}',
+    atThisHour: 'Usually {{wait}} at this hour',
+    source: 'From the last 4 weeks',
+    chart: 'Typical wait by hour: {{entries}}',
+  },
+  reports: {
+    title: 'Recent reports',
+    emptyTitle: 'No reports yet',
+    emptyMessage: 'Be the first when you fill up here.',
+    own: 'Your report',
+    pressure: {
+      normal: 'Normal pressure',
+      low: 'Low pressure',
+    },
+    pumpStatus: {
+      open: 'Pump open',
+      closed: 'Pump closed',
+      no_gas: 'No gas',
+    },
+  },
+};

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Column, Icon, Row, Text, type IconName } from '@/components/ui/primitives';
+import { TONES, type ColorName } from '@/constants/colors';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { WAIT_TONES } from '@/constants/waitTones';
+import { useAgeText } from '@/hooks/useAgeText';
+import { useEstimate, useTypicalMinutes } from '@/hooks/useStation';
+import { useTheme } from '@/hooks/useTheme';
+import { formatWait } from '@/utils/format';
+import { formatPumpWarning } from '@/utils/formatWaitSummary';
+import { getWaitLevel } from '@domain/estimates/estimate';
+
+import { LiveEstimate } from './LiveEstimate';
+
+export function EstimateCard({ stationId }: { stationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const level = getWaitLevel(useEstimate(stationId));
+  const backgroundColor = colors[TONES[WAIT_TONES[level]].background];
+  return (
+    <Column accessible gap="xs" style={[styles.card, { backgroundColor }]}>
+      <EstimateSummary stationId={stationId} />
+      <Text variant="caption" color={level === 'no_gas' ? 'onInverse' : 'textMuted'}>
+        {t('common.wait.disclaimer')}
+      </Text>
+    </Column>
+  );
+}
+
+function EstimateSummary({ stationId }: { stationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const estimate = useEstimate(stationId);
+  const typicalMinutes = useTypicalMinutes(stationId);
+  const noGasAge = useAgeText(estimate?.noGasReportedAt);
+
+  if (noGasAge !== null) {
+    return (
+      <Notice
+        icon="gas-station-off"
+        color="onInverse"
+        title={t('common.wait.noGas')}
+        message={t('station.estimate.noGasAge', { age: noGasAge })}
+      />
+    );
+  }
+  if (!estimate || estimate.minutes === null) {
+    const message =
+      typicalMinutes === undefined
+        ? t('station.estimate.invitation')
+        : t('station.typical.atThisHour', { wait: formatWait(t, typicalMinutes) });
+    return <Notice icon="gas-station" title={t('common.wait.noRecentUpdate')} message={message} />;
+  }
+  const warning = formatPumpWarning(t, estimate);
+  return (
+    <>
+      <LiveEstimate estimate={estimate} minutes={estimate.minutes} />
+      {warning !== null && <Badge tone="inverse" icon="alert" label={warning} />}
+    </>
+  );
+}
+
+interface NoticeProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  color?: ColorName;
+}
+
+function Notice({ icon, title, message, color }: NoticeProps): ReactNode {
+  return (
+    <Row gap="md" style={styles.notice}>
+      <Icon name={icon} size={40} color={color ?? 'textMuted'} />
+      <Column fill>
+        <Text variant="heading" color={color}>
+          {title}
+        </Text>
+        <Text variant="bodySmall" color={color}>
+          {message}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderRadius: RADIUS.lg },
+  notice: { paddingVertical: SPACING.xs },
+});
