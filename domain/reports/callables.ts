@@ -52,7 +52,7 @@ export type SubmitReportResponse = ReportAcceptance | ReportRejection;
 
 export interface ReportCallables {
   getWaitEstimates: { request: BoundsRequest; response: WaitEstimatesResponse };
-  getTypicalWaits: { request: BoundsRequest; response: TypicalWaitsResponse };
+  getTypicalWaits: { request: object; response: TypicalWaitsResponse };
   getStationDetail: { request: StationRequest; response: StationDetailResponse };
   submitReport: { request: ReportSubmission; response: SubmitReportResponse };
 }

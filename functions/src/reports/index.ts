@@ -1,5 +1,6 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
+import * as z from 'zod';
 
 import { boundsRequestSchema, stationRequestSchema } from '@domain/reports/callables';
 import type { ReportCallables } from '@domain/reports/callables';
@@ -44,8 +45,8 @@ export function createReportFunctions(
       handle: (request) => getWaitEstimates(context, stationData, request),
     }),
     getTypicalWaits: createPublicCallable({
-      schema: boundsRequestSchema,
-      handle: (request) => getTypicalWaits(context, stationData, request),
+      schema: z.object({}),
+      handle: () => getTypicalWaits(context, stationData),
     }),
     getStationDetail: createPublicCallable({
       schema: stationRequestSchema,
