@@ -1,0 +1,99 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildStops, buildTripDocument } from './ownedDocuments';
+import { getAccess, setUpRulesClients } from './rulesEnvironment';
+
+const clients = setUpRulesClients();
+const saveTrip = (trip) => getAccess(clients.owner.doc('trips/first').set(trip));
+
+const buildGap = () => ({ fromKm: 484, toKm: 684, shortfallKm: 20 });
+
+/** A trip in which every nullable field has a value. */
+const buildCompleteTrip = () =>
+  buildTripDocument({
+    stops: buildStops(1),
+    gap: buildGap(),
+    nearestToOrigin: { stationId: 'surat', distanceKm: 4 },
+  });
+
+/** Returns `[parent, key, path]` for every field of `value`, at any depth. */
+function listFields(value, prefix = '') {
+  if (![Object, Array].includes(value?.constructor)) return [];
+  return Object.keys(value).flatMap((key) => [
+    [value, key, prefix + key],
+    ...listFields(value[key], `${prefix}${key}.`),
+  ]);
+}
+
+/** Replaces one field at a time, and returns the paths at which the rules allow the replacement. */
+async function findAllowedReplacements(replaceValue, isSelected = () => true) {
+  const trip = buildCompleteTrip();
+  const allowedPaths = [];
+  for (const [parent, key, path] of listFields(trip)) {
+    const value = parent[key];
+    if (!isSelected(value)) continue;
+    parent[key] = replaceValue(value);
+    if ((await saveTrip(trip)) === 'allowed') allowedPaths.push(path);
+    parent[key] = value;
+  }
+  return allowedPaths;
+}
+
+describe('the trip rules', () => {
+  it.each([
+    ['8 stops and an arrival', {}],
+    ['8 stops and a gap', { status: 'infeasible', arrival: null, gap: buildGap() }],
+    ['no stops, vehicle id or origin name', { stops: [], vehicleId: null, originName: null }],
+    ['a value in every nullable field', buildCompleteTrip()],
+    ['a polyline of 40,000 characters', { routePolyline: '~'.repeat(40_000) }],
+    ['names of 120 characters', { originName: 'ક'.repeat(120), destName: 'क'.repeat(120) }],
+  ])('allow a trip with %s, and its retry', async (_name, fields) => {
+    const trip = buildTripDocument(fields);
+    expect([await saveTrip(trip), await saveTrip(trip)]).toEqual(['allowed', 'allowed']);
+  });
+
+  it.each([
+    ['9 stops', { stops: buildStops(9), arrival: null }],
+    ['stops out of order', { stops: buildStops(2).reverse() }],
+    ['an invalid eighth stop', { stops: [...buildStops(7), { order: 8 }] }],
+    ['a destination name of 121 characters', { destName: 'a'.repeat(121) }],
+    ['an empty destination name', { destName: '' }],
+    ['a start fill of 101%', { startFillPct: 101 }],
+    ['a start fill of 50.5%', { startFillPct: 50.5 }],
+    ['a creation time from the client', { createdAt: new Date(0) }],
+    ['an unknown field', { isPremium: true }],
+  ])('deny a trip with %s', async (_name, fields) => {
+    expect(await saveTrip(buildTripDocument(fields))).toBe('denied');
+  });
+
+  it.each([
+    ['a string of 40,001 characters', 'a'.repeat(40_001)],
+    ['the number 10,001', 10_001],
+    ['the number -181', -181],
+    ['NaN', NaN],
+    ['an empty map', {}],
+  ])('deny %s in every field', async (_name, replacement) => {
+    expect(await findAllowedReplacements(() => replacement)).toEqual([]);
+  });
+
+  it('deny every number written as a string', async () => {
+    expect(await findAllowedReplacements(String, Number.isFinite)).toEqual([]);
+  });
+
+  it('deny an unknown field in every nested map', async () => {
+    const isMap = (value) => value.constructor === Object;
+    expect(await findAllowedReplacements((map) => ({ ...map, extra: 1 }), isMap)).toEqual([]);
+  });
+
+  it('allow null only in the nullable fields', async () => {
+    expect(await findAllowedReplacements(() => null)).toEqual([
+      'vehicleId',
+      'originName',
+      'stops.0.backup',
+      'gap',
+      'arrival',
+      'arrival.nearestStation',
+      'nearestToOrigin',
+    ]);
+  });
+});
