@@ -19,6 +19,9 @@ runCommand(async () => {
       `${(summary.byteLength / 1e6).toFixed(1)} MB; ${Math.round(summary.graphLengthKm)} of ` +
       `${Math.round(summary.inputLengthKm)} km of road are connected.`,
   );
-  await buildGazetteer({ destinationsFile: values.destinations, outputDirectory: DATA_DIRECTORY });
-  console.log(`Wrote the road graph and the gazetteer to ${DATA_DIRECTORY}.`);
+  const { destinationCount } = await buildGazetteer({
+    destinationsFile: values.destinations,
+    outputDirectory: DATA_DIRECTORY,
+  });
+  console.log(`Gazetteer: ${destinationCount} destinations. Both files are in ${DATA_DIRECTORY}.`);
 });

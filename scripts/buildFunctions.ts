@@ -1,10 +1,10 @@
 // Usage: npm run build:functions (the predeploy step in firebase.json)
 import { bundleFunctions } from './functions/bundleFunctions';
-import { assertRealRoadData } from './roads/assertRealRoadData';
+import { assertDeployableData } from './roads/assertDeployableData';
 import { DATA_DIRECTORY } from './roads/dataDirectory';
 import { runCommand } from './runCommand';
 
 runCommand(async () => {
-  assertRealRoadData(DATA_DIRECTORY);
+  assertDeployableData(DATA_DIRECTORY);
   await bundleFunctions('functions/src/index.ts', 'functions');
 });

@@ -1,10 +1,9 @@
-import { DEFAULT_WAIT_MINUTES, isReportedUnavailable } from '@domain/estimates/estimate';
-import type { WaitEstimate } from '@domain/estimates/estimate';
+import { DEFAULT_WAIT_MINUTES } from '@domain/estimates/estimate';
 import { getTypicalMinutes } from '@domain/estimates/typicalWaits';
-import { getOpenState } from '@domain/stations/openingHours';
 import type { Station } from '@domain/stations/station';
 import { MINUTE_MS } from '@domain/time';
-import type { PlannedStop, StopWarning } from '@domain/trips/plan';
+import type { PlannedStop } from '@domain/trips/plan';
+import { getStopWarnings } from '@domain/trips/stopWarnings';
 
 import { getDriveMinutes, LOCAL_SPEED_KMH } from './route';
 import type { Route } from './route';
@@ -65,7 +64,7 @@ function createCandidate(
     distanceFromRouteKm,
     driveMinutes,
     liveWaitMinutes,
-    warnings: getWarnings(station, estimate, arrivalTime),
+    warnings: getStopWarnings(station, estimate, arrivalTime),
     ...selectExpectedWait(
       driveMinutes <= MAX_LIVE_DRIVE_MINUTES ? liveWaitMinutes : null,
       getTypicalMinutes(snapshot.typicalWaitsByStationId.get(station.id), arrivalTime),
@@ -82,18 +81,4 @@ function selectExpectedWait(
     return { expectedWaitMinutes: typicalMinutes, expectedWaitSource: 'typical' };
   }
   return { expectedWaitMinutes: DEFAULT_WAIT_MINUTES, expectedWaitSource: 'default' };
-}
-
-function getWarnings(
-  station: Station,
-  estimate: WaitEstimate | undefined,
-  arrivalTime: number,
-): StopWarning[] {
-  const warnings: StopWarning[] = [];
-  if (isReportedUnavailable(estimate)) warnings.push('reported_unavailable');
-  if (estimate && estimate.noGasReportedAt !== null) warnings.push('earlier_no_gas');
-  if (estimate?.latestPressure === 'low') warnings.push('low_pressure');
-  if (getOpenState(station.hours, arrivalTime) === 'closed') warnings.push('closed_on_arrival');
-  if (station.status === 'unverified') warnings.push('unverified');
-  return warnings;
 }

@@ -3,10 +3,11 @@ import type CheapRuler from 'cheap-ruler';
 import type { Coordinates } from '@domain/geo/coordinates';
 
 import { findMinimum } from './findMinimum';
-import { createLineIndex, createRuler, toPosition } from './line';
+import { createRuler, toPosition } from './line';
 import type { Position } from './line';
 import { roundKm } from './route';
 import type { Route, RouteSegment } from './route';
+import { createSpatialIndex } from './spatialIndex';
 
 const MAX_DISTANCE_FROM_ROUTE_KM = 3;
 
@@ -27,10 +28,10 @@ export function createRouteLocator(route: Route): (station: Coordinates) => Rout
   const segments = route.segments.flatMap(getExitSegments);
   if (segments.length === 0) return () => null;
   const lines = segments.map(({ start, end }) => [start.position, end.position]);
-  const index = createLineIndex(lines, MAX_DISTANCE_FROM_ROUTE_KM);
+  const spatialIndex = createSpatialIndex(lines, MAX_DISTANCE_FROM_ROUTE_KM);
 
   return (station) => {
-    const nearbyIndices = index.search(station.lng, station.lat, station.lng, station.lat);
+    const nearbyIndices = spatialIndex.search(station.lng, station.lat, station.lng, station.lat);
     if (nearbyIndices.length === 0) return null;
     const position = toPosition(station);
     const ruler = createRuler(position);

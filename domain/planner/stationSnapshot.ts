@@ -3,12 +3,14 @@ import type { WaitEstimate } from '@domain/estimates/estimate';
 import type { TypicalWaits } from '@domain/estimates/typicalWaits';
 import { getDistanceKm, ROAD_DISTANCE_FACTOR } from '@domain/geo/coordinates';
 import type { Coordinates } from '@domain/geo/coordinates';
+import { memoizeByReference } from '@domain/nearby/memoizeByReference';
 import type { Station } from '@domain/stations/station';
 import { HOUR_MS } from '@domain/time';
 import type { NearestStation } from '@domain/trips/plan';
 
-import { findMinimum } from './findMinimum';
+import { toPosition } from './line';
 import { roundKm } from './route';
+import { createSpatialIndex, findNearestItem } from './spatialIndex';
 
 const NO_GAS_EXCLUSION_MS = 6 * HOUR_MS;
 
@@ -19,6 +21,10 @@ export interface StationSnapshot {
   typicalWaitsByStationId: ReadonlyMap<string, TypicalWaits>;
   now: number;
 }
+
+const getStationIndex = memoizeByReference((stations: readonly Station[]) =>
+  createSpatialIndex(stations.map((station) => [toPosition(station)])),
+);
 
 /** Whether `station` is closed or has a no-gas state under 6 h old. */
 export function isExcluded(station: Station, snapshot: StationSnapshot): boolean {
@@ -32,15 +38,20 @@ export function findNearestStation(
   point: Coordinates,
   snapshot: StationSnapshot,
 ): NearestStation | null {
-  const availableStations = snapshot.stations.filter(
-    (station) =>
-      !isExcluded(station, snapshot) &&
-      !isReportedUnavailable(snapshot.estimatesByStationId.get(station.id)),
-  );
-  const nearestStation = findMinimum(availableStations, (station) => getDistanceKm(point, station));
-  if (!nearestStation) return null;
+  const { stations, estimatesByStationId } = snapshot;
+  if (stations.length === 0) return null;
+  const nearestIndex = findNearestItem(getStationIndex(stations), {
+    position: toPosition(point),
+    maxDistanceKm: Infinity,
+    getDistanceKm: (index) => getDistanceKm(point, stations[index]),
+    isAllowed: (index) =>
+      !isExcluded(stations[index], snapshot) &&
+      !isReportedUnavailable(estimatesByStationId.get(stations[index].id)),
+  });
+  if (nearestIndex === null) return null;
+  const station = stations[nearestIndex];
   return {
-    stationId: nearestStation.id,
-    distanceKm: roundKm(getDistanceKm(point, nearestStation) * ROAD_DISTANCE_FACTOR),
+    stationId: station.id,
+    distanceKm: roundKm(getDistanceKm(point, station) * ROAD_DISTANCE_FACTOR),
   };
 }

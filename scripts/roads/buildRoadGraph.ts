@@ -1,6 +1,7 @@
-import { createLineIndex, getLineLengthKm, simplifyLine } from '@domain/planner/line';
+import { getLineLengthKm, simplifyLine } from '@domain/planner/line';
 import type { Position } from '@domain/planner/line';
 import { getDriveMinutes } from '@domain/planner/route';
+import { createSpatialIndex } from '@domain/planner/spatialIndex';
 import { MOTORWAY_CLASS, ROAD_CLASSES } from '@functions/routing/roadClasses';
 import type { RoadGraph } from '@functions/routing/roadGraph';
 
@@ -16,7 +17,7 @@ interface GraphNode {
   index: number;
   junction: number;
   position: Position;
-  outgoingEdges: number[];
+  outgoing: { edge: number; node: number }[];
 }
 
 interface Topology extends Pick<RoadGraph, 'edgeStartNodes' | 'edgeEndNodes'> {
@@ -35,14 +36,16 @@ export function buildRoadGraph(roads: Road[]): RoadGraph {
     );
   }
   const { nodes, edgeStartNodes, edgeEndNodes } = createTopology(edges);
+  const outgoing = nodes.flatMap((node) => node.outgoing);
   const lines = edges.map(({ line }) => simplifyLine(line, SIMPLIFICATION_TOLERANCE_DEGREES));
   return {
     isSample: edges.some((edge) => edge.isSample),
     nodeLngs: Float32Array.from(nodes, ({ position }) => position[0]),
     nodeLats: Float32Array.from(nodes, ({ position }) => position[1]),
     nodeInterchangeFlags: Uint8Array.from(nodes, (node) => Number(interchanges.has(node.junction))),
-    outgoingOffsets: computeOffsets(nodes.map((node) => node.outgoingEdges.length)),
-    outgoingEdges: new Uint32Array(nodes.flatMap((node) => node.outgoingEdges)),
+    outgoingOffsets: computeOffsets(nodes.map((node) => node.outgoing.length)),
+    outgoingEdges: Uint32Array.from(outgoing, ({ edge }) => edge),
+    outgoingNodes: Uint32Array.from(outgoing, ({ node }) => node),
     edgeStartNodes,
     edgeEndNodes,
     edgeMinutes: Float32Array.from(edges, ({ roadClass }, index) =>
@@ -52,7 +55,7 @@ export function buildRoadGraph(roads: Road[]): RoadGraph {
     edgeOneWayFlags: Uint8Array.from(edges, (edge) => Number(edge.isOneWay)),
     coordinateOffsets: computeOffsets(lines.map((line) => 2 * line.length)),
     coordinates: new Float32Array(lines.flat(2)),
-    spatialIndex: createLineIndex(lines),
+    spatialIndex: createSpatialIndex(lines),
   };
 }
 
@@ -71,7 +74,7 @@ function createTopology(edges: Edge[]): Topology {
   const nodesByJunction = new Map<number, GraphNode>();
   function getOrCreateNode(junction: number, position: Position): GraphNode {
     const index = nodesByJunction.size;
-    const node = nodesByJunction.get(junction) ?? { index, junction, position, outgoingEdges: [] };
+    const node = nodesByJunction.get(junction) ?? { index, junction, position, outgoing: [] };
     nodesByJunction.set(junction, node);
     return node;
   }
@@ -83,8 +86,8 @@ function createTopology(edges: Edge[]): Topology {
     const endNode = getOrCreateNode(endJunction, line[line.length - 1]);
     edgeStartNodes[edge] = startNode.index;
     edgeEndNodes[edge] = endNode.index;
-    startNode.outgoingEdges.push(edge);
-    if (!isOneWay) endNode.outgoingEdges.push(edge);
+    startNode.outgoing.push({ edge, node: endNode.index });
+    if (!isOneWay) endNode.outgoing.push({ edge, node: startNode.index });
   });
   return { nodes: [...nodesByJunction.values()], edgeStartNodes, edgeEndNodes };
 }

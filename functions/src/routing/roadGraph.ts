@@ -15,6 +15,8 @@ export interface RoadGraph {
   /** Node `n` is left by the `outgoingEdges` from `outgoingOffsets[n]` to `outgoingOffsets[n + 1]`. */
   outgoingOffsets: Uint32Array;
   outgoingEdges: Uint32Array;
+  /** The node to which each of `outgoingEdges` leads. */
+  outgoingNodes: Uint32Array;
   edgeStartNodes: Uint32Array;
   edgeEndNodes: Uint32Array;
   edgeMinutes: Float32Array;
@@ -44,9 +46,4 @@ export function getEdgeLine(
     line.push([coordinates[offset], coordinates[offset + 1]]);
   }
   return line;
-}
-
-export function getOppositeNode(graph: RoadGraph, edge: number, node: number): number {
-  const startNode = graph.edgeStartNodes[edge];
-  return node === startNode ? graph.edgeEndNodes[edge] : startNode;
 }

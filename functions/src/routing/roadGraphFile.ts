@@ -7,7 +7,7 @@ import Flatbush from 'flatbush';
 import type { RoadGraph } from './roadGraph';
 
 /** Increment when `RoadGraph` or the order of `ROAD_CLASSES` changes. */
-const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 3;
 const ALIGNMENT_BYTES = 8;
 
 interface ViewConstructor<View> {
@@ -57,6 +57,7 @@ export function readRoadGraph(dataDirectory: string): RoadGraph {
     nodeInterchangeFlags: createView('nodeInterchangeFlags', Uint8Array),
     outgoingOffsets: createView('outgoingOffsets', Uint32Array),
     outgoingEdges: createView('outgoingEdges', Uint32Array),
+    outgoingNodes: createView('outgoingNodes', Uint32Array),
     edgeStartNodes: createView('edgeStartNodes', Uint32Array),
     edgeEndNodes: createView('edgeEndNodes', Uint32Array),
     edgeMinutes: createView('edgeMinutes', Float32Array),

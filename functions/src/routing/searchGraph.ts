@@ -6,7 +6,6 @@ import { getDriveMinutes } from '@domain/planner/route';
 import { memoizeLatest } from '@functions/core/memoizeLatest';
 
 import { MAX_SPEED_KMH, MOTORWAY_CLASS } from './roadClasses';
-import { getOppositeNode } from './roadGraph';
 import type { RoadGraph } from './roadGraph';
 
 const NO_EDGE = -1;
@@ -35,7 +34,7 @@ const getSearchArrays = memoizeLatest(({ nodeLats }: RoadGraph) => ({
 
 /** Finds the fastest path from a source node to a target node by A*. */
 export function searchGraph(graph: RoadGraph, query: GraphQuery): NodePath | null {
-  const { outgoingOffsets, outgoingEdges, edgeMinutes, edgeRoadClasses } = graph;
+  const { outgoingOffsets, outgoingEdges, outgoingNodes, edgeMinutes, edgeRoadClasses } = graph;
   const { nodeMinutes, incomingEdges, settledFlags } = getSearchArrays(graph);
   nodeMinutes.fill(Infinity);
   settledFlags.fill(0);
@@ -63,7 +62,7 @@ export function searchGraph(graph: RoadGraph, query: GraphQuery): NodePath | nul
     for (let offset = outgoingOffsets[node]; offset < outgoingOffsets[node + 1]; offset++) {
       const edge = outgoingEdges[offset];
       if (query.avoidsMotorways && edgeRoadClasses[edge] === MOTORWAY_CLASS) continue;
-      relaxNode(getOppositeNode(graph, edge, node), nodeMinutes[node] + edgeMinutes[edge], edge);
+      relaxNode(outgoingNodes[offset], nodeMinutes[node] + edgeMinutes[edge], edge);
     }
   }
   return bestTargetNode === null ? null : tracePath(graph, incomingEdges, bestTargetNode);
@@ -86,13 +85,17 @@ export function createHeuristic(graph: RoadGraph): (node: number, target: Positi
   };
 }
 
-function tracePath(graph: RoadGraph, incomingEdges: Int32Array, targetNode: number): NodePath {
+function tracePath(
+  { edgeStartNodes, edgeEndNodes }: RoadGraph,
+  incomingEdges: Int32Array,
+  targetNode: number,
+): NodePath {
   const nodes = [targetNode];
   const edges: number[] = [];
   let node = targetNode;
-  while (incomingEdges[node] !== NO_EDGE) {
-    edges.push(incomingEdges[node]);
-    node = getOppositeNode(graph, incomingEdges[node], node);
+  for (let edge = incomingEdges[node]; edge !== NO_EDGE; edge = incomingEdges[node]) {
+    node = node === edgeEndNodes[edge] ? edgeStartNodes[edge] : edgeEndNodes[edge];
+    edges.push(edge);
     nodes.push(node);
   }
   return { nodes: nodes.reverse(), edges: edges.reverse() };

@@ -1,6 +1,6 @@
-import { findMinimum } from '@domain/planner/findMinimum';
 import { createRuler, getLineLengthKm } from '@domain/planner/line';
 import type { Position } from '@domain/planner/line';
+import { findNearestItem } from '@domain/planner/spatialIndex';
 
 import { MOTORWAY_CLASS, MOTORWAY_LINK_CLASS } from './roadClasses';
 import { getEdgeLine } from './roadGraph';
@@ -21,22 +21,13 @@ export function snapToRoad(
   position: Position,
   avoidsMotorways: boolean,
 ): SnappedPoint | null {
-  const isAllowed = (edge: number): boolean => !avoidsMotorways || !isMotorwayOrLink(graph, edge);
-  const [nearbyEdge] = graph.spatialIndex.neighbors(...position, 1, Infinity, isAllowed);
-  if (nearbyEdge === undefined) return null;
-
-  // The nearest bounding box need not hold the nearest road, but its road bounds the distance.
-  const radiusKm = Math.min(
-    snapToEdge(graph, nearbyEdge, position).distanceKm,
-    MAX_SNAP_DISTANCE_KM,
-  );
-  const bounds = createRuler(position).bufferPoint(position, radiusKm);
-  const edges = [nearbyEdge, ...graph.spatialIndex.search(...bounds, isAllowed)];
-  const nearest = findMinimum(
-    edges.map((edge) => snapToEdge(graph, edge, position)),
-    ({ distanceKm }) => distanceKm,
-  );
-  return nearest && nearest.distanceKm <= MAX_SNAP_DISTANCE_KM ? nearest : null;
+  const nearestEdge = findNearestItem(graph.spatialIndex, {
+    position,
+    maxDistanceKm: MAX_SNAP_DISTANCE_KM,
+    getDistanceKm: (edge) => snapToEdge(graph, edge, position).distanceKm,
+    isAllowed: (edge) => !avoidsMotorways || !isMotorwayOrLink(graph, edge),
+  });
+  return nearestEdge === null ? null : snapToEdge(graph, nearestEdge, position);
 }
 
 function isMotorwayOrLink({ edgeRoadClasses }: RoadGraph, edge: number): boolean {

@@ -4,9 +4,10 @@ import { join } from 'node:path';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
 import { generateRoads } from '@dev/sample/generateRoads';
+import { getGazetteerPath } from '@functions/destinations/gazetteer';
 import { findRoute } from '@functions/routing/findRoute';
 import { getRoadGraphPath, readRoadGraph } from '@functions/routing/roadGraphFile';
-import { assertRealRoadData } from '@scripts/roads/assertRealRoadData';
+import { assertDeployableData } from '@scripts/roads/assertDeployableData';
 import { buildRoadData } from '@scripts/roads/buildRoadData';
 import { buildGraph, buildRoad, buildRoadsText, getGridPoint } from '@test/builders/roads';
 
@@ -81,25 +82,33 @@ describe('buildRoadData', () => {
   });
 });
 
-describe('assertRealRoadData', () => {
+describe('assertDeployableData', () => {
+  beforeEach(() => writeFile(getGazetteerPath(directory), '[]'));
+
   it('accepts a graph built from other roads than the sample', async () => {
     await buildFromText(ROADS_TEXT);
-    expect(() => assertRealRoadData(directory)).not.toThrow();
+    expect(() => assertDeployableData(directory)).not.toThrow();
   });
 
   it('rejects a directory without a graph', () => {
-    expect(() => assertRealRoadData(directory)).toThrow(/does not exist.*build:data/);
+    expect(() => assertDeployableData(directory)).toThrow(/does not exist.*build:data/);
+  });
+
+  it('rejects a directory without a gazetteer', async () => {
+    await buildFromText(ROADS_TEXT);
+    await rm(getGazetteerPath(directory));
+    expect(() => assertDeployableData(directory)).toThrow(/gazetteer.* does not exist/);
   });
 
   it('rejects a graph built from the sample network', async () => {
     await buildFromText(JSON.stringify(generateRoads()));
-    expect(() => assertRealRoadData(directory)).toThrow(/sample network.*build:data/);
+    expect(() => assertDeployableData(directory)).toThrow(/sample network.*build:data/);
   });
 
   it('rejects a truncated graph', async () => {
     await buildFromText(ROADS_TEXT);
     const path = getRoadGraphPath(directory);
     await truncate(path, (await stat(path)).size - 1);
-    expect(() => assertRealRoadData(directory)).toThrow(/data bytes.*build:data/);
+    expect(() => assertDeployableData(directory)).toThrow(/data bytes.*build:data/);
   });
 });
