@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+export const MAX_VEHICLE_COUNT = 10;
+
 export const VEHICLE_LIMITS = {
   nameLength: { min: 1, max: 40 },
   capacityKg: { min: 3, max: 20 },
@@ -19,14 +21,14 @@ export const vehicleFieldsSchema = vehicleSpecSchema.extend({
   name: z.string().trim().min(nameLength.min).max(nameLength.max),
 });
 
+export const vehicleSchema = vehicleFieldsSchema.extend({ id: z.string() });
+
 export type VehicleSpec = z.infer<typeof vehicleSpecSchema>;
 
 /** `vehicles/{id}` holds these fields and `userId`. */
 export type VehicleFields = z.infer<typeof vehicleFieldsSchema>;
 
-export interface Vehicle extends VehicleFields {
-  id: string;
-}
+export type Vehicle = z.infer<typeof vehicleSchema>;
 
 export function getRangeKm(vehicle: VehicleSpec, fillPct: number): number {
   return (vehicle.capacityKg * vehicle.mileageKmPerKg * fillPct) / 100;
@@ -35,4 +37,12 @@ export function getRangeKm(vehicle: VehicleSpec, fillPct: number): number {
 /** The distance until the reserve is reached; 0 when `fillPct` is at or below the reserve. */
 export function getUsableRangeKm(vehicle: VehicleSpec, fillPct: number): number {
   return getRangeKm(vehicle, Math.max(0, fillPct - vehicle.reservePct));
+}
+
+export function hasSameSpec(first: VehicleSpec, second: VehicleSpec): boolean {
+  return (
+    first.capacityKg === second.capacityKg &&
+    first.mileageKmPerKg === second.mileageKmPerKg &&
+    first.reservePct === second.reservePct
+  );
 }

@@ -1,1 +1,4 @@
-export const savedRoutes = {};
+import { SavedTripScreen } from './SavedTripScreen';
+import { SavedVehicleScreen } from './SavedVehicleScreen';
+
+export const savedRoutes = { SavedTrip: SavedTripScreen, SavedVehicle: SavedVehicleScreen };

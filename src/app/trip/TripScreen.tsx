@@ -1,14 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Screen, TabHeader } from '@/components/ui/primitives';
-import { OfflineBanner } from '@/components/ui/wait/OfflineBanner';
+import { Illustration } from '@/components/ui/illustrations/Illustration';
+import { Button, Column, ListRow, Screen, TabHeader, Text } from '@/components/ui/primitives';
+import { EndpointCard } from '@/components/ui/trip/EndpointCard';
+import { FillCard } from '@/components/ui/trip/FillCard';
+import { LocationBanner } from '@/components/ui/trip/LocationBanner';
+import { formatVehicleSpec } from '@/components/ui/trip/tripText';
+import { getVehicleIcon } from '@/components/ui/trip/vehicleIcon';
+import { useTripSubmit } from '@/hooks/trip/useTripSubmit';
+import { useTripVehicle } from '@/hooks/trip/useTripVehicle';
+import { useAppStore } from '@/hooks/useRuntime';
 
 export function TripScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { vehicleChoice, startFillPct, setStartFillPct } = useAppStore(
+    'tripDraft',
+    (state) => state,
+  );
+  const vehicle = useTripVehicle(vehicleChoice);
+  const { submitTrip, isLocating, isLocationUnavailable } = useTripSubmit(vehicle !== null);
   return (
-    <Screen isTab header={<TabHeader title={t('common.tabs.trip')} />}>
-      <OfflineBanner />
+    <Screen isTab header={<TabHeader title={t('trip.form.title')} />}>
+      <Column gap="sm">
+        <EndpointCard />
+        {isLocationUnavailable && <LocationBanner message={t('trip.form.noLocation')} />}
+        <ListRow
+          icon={getVehicleIcon(vehicleChoice)}
+          title={vehicle?.name ?? t('trip.vehicle.choose')}
+          description={vehicle ? formatVehicleSpec(t, vehicle) : t('trip.vehicle.chooseHint')}
+          onPress={() => navigation.navigate('VehiclePicker')}
+        />
+        <FillCard fillPct={startFillPct} vehicle={vehicle} onChange={setStartFillPct} />
+        <Button
+          icon="map-marker-path"
+          label={isLocating ? t('trip.form.locating') : t('trip.form.submit')}
+          isLoading={isLocating}
+          onPress={submitTrip}
+        />
+      </Column>
+      <Column gap="sm" align="center" justify="center" style={styles.introduction}>
+        <Illustration name="route" height={104} />
+        <Text variant="bodySmall" color="textMuted" align="center">
+          {t('trip.form.introduction')}
+        </Text>
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 1, alignSelf: 'center', maxWidth: 300 },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip, Section } from '@/components/ui/primitives';
+import { SPACING } from '@/constants/layout';
+import { getPresetVehicle } from '@/hooks/trip/useTripVehicle';
+import type { VehicleFormApi } from '@/hooks/trip/useVehicleForm';
+import type { VehicleFields } from '@domain/trips/vehicle';
+import { toVehicleFormValues } from '@domain/trips/vehicleForm';
+import { PRESET_IDS } from '@domain/trips/vehiclePresets';
+
+/** Fills `form` from a preset, keeping a name that the driver typed. */
+export function PresetChips({ form }: { form: VehicleFormApi }): ReactNode {
+  const { t } = useTranslation();
+  const presets = PRESET_IDS.map((presetId) => getPresetVehicle(t, presetId));
+
+  function applyPreset(preset: VehicleFields): void {
+    const currentName = form.getValues('name').trim();
+    const isCustomName = currentName !== '' && presets.every(({ name }) => name !== currentName);
+    const values = toVehicleFormValues(isCustomName ? { ...preset, name: currentName } : preset);
+    form.reset(values, { keepDefaultValues: true });
+  }
+
+  return (
+    <Section title={t('saved.form.presets')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
+        {presets.map((preset) => (
+          <Chip key={preset.name} label={preset.name} onPress={() => applyPreset(preset)} />
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -SPACING.lg },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/primitives';
+import { useLinks } from '@/hooks/useLinks';
+import { useAppStore } from '@/hooks/useRuntime';
+
+/** Says that the position is unknown, and offers the settings if the permission is the cause. */
+export function LocationBanner({ message }: { message: string }): ReactNode {
+  const { t } = useTranslation();
+  const { openSystemSettings } = useLinks();
+  const isDenied = useAppStore('location', (state) => state.permission === 'denied');
+  const action = { label: t('common.actions.openSettings'), onPress: openSystemSettings };
+  return (
+    <Banner
+      tone="warning"
+      icon="crosshairs-off"
+      message={message}
+      action={isDenied ? action : undefined}
+    />
+  );
+}

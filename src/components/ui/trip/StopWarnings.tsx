@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Row, type IconName } from '@/components/ui/primitives';
+import type { Tone } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
+import { useStores } from '@/hooks/useRuntime';
+import { useEstimate, useStation } from '@/hooks/useStation';
+import { MINUTE_MS } from '@domain/time';
+import type { PlannedStop, StopWarning } from '@domain/trips/plan';
+import { getStopWarnings } from '@domain/trips/stopWarnings';
+
+const BADGE_STYLES: Record<StopWarning, { tone: Tone; icon: IconName }> = {
+  reported_unavailable: { tone: 'error', icon: 'alert' },
+  earlier_no_gas: { tone: 'error', icon: 'gas-station-off' },
+  closed_on_arrival: { tone: 'error', icon: 'clock-alert-outline' },
+  low_pressure: { tone: 'warning', icon: 'gauge-low' },
+  unverified: { tone: 'neutral', icon: 'help-circle-outline' },
+};
+
+/** The plan's warnings about a stop, and those that follow from newer reports and station data. */
+export function StopWarnings({ stop }: { stop: PlannedStop }): ReactNode {
+  const { t } = useTranslation();
+  const station = useStation(stop.stationId);
+  const estimate = useEstimate(stop.stationId);
+  const [departureTime] = useState(useStores().clock.getState().now);
+  const arrivalTime = departureTime + stop.driveMinutes * MINUTE_MS;
+  const currentWarnings = station ? getStopWarnings(station, estimate, arrivalTime) : [];
+  const warnings = [...new Set([...stop.warnings, ...currentWarnings])];
+  const isClosed = station?.status === 'closed';
+  if (warnings.length === 0 && !isClosed) return null;
+  return (
+    <Row gap="xs" wrap style={styles.badges}>
+      {isClosed && (
+        <Badge tone="error" icon="cancel" label={t('common.station.closedPermanently')} />
+      )}
+      {warnings.map((warning) => (
+        <Badge key={warning} {...BADGE_STYLES[warning]} label={t(`trip.warnings.${warning}`)} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { marginTop: SPACING.xs },
+});
