@@ -11,6 +11,7 @@ import {
   getEmulatorDirectory,
   startEmulators,
 } from './emulators/startEmulators';
+import { seedModeration } from './moderation/seedModeration';
 import { generateRoads } from './sample/generateRoads';
 import { seedDatabase } from './sample/seedDatabase';
 
@@ -29,16 +30,19 @@ export async function startBackend(options: BackendOptions = {}): Promise<Runnin
   await buildGazetteer({ outputDirectory });
 
   const emulators = await startEmulators(options.host);
-  try {
-    const reportRefresher = await seedDatabase(createAdminClients(), options);
-    return {
-      async stop() {
-        await reportRefresher.stop();
-        await emulators.stop();
-      },
-    };
-  } catch (error) {
+  let reportRefresher: RunningServer | undefined;
+  async function stopBackend(): Promise<void> {
+    await reportRefresher?.stop();
     await emulators.stop();
+  }
+
+  try {
+    const clients = createAdminClients();
+    reportRefresher = await seedDatabase(clients, options);
+    if (!options.stationsFile) await seedModeration(clients);
+    return { stop: stopBackend };
+  } catch (error) {
+    await stopBackend();
     throw error;
   }
 }

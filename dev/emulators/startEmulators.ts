@@ -5,6 +5,7 @@ import { startServerProcess } from '@dev/childProcess';
 import type { RunningServer } from '@dev/childProcess';
 import { DEV_PROJECT_ID, getConfiguredPorts } from '@dev/ports';
 import type { DevPorts } from '@dev/ports';
+import { startSmtpServer } from '@dev/smtp/startSmtpServer';
 import { bundleFunctions } from '@scripts/functions/bundleFunctions';
 
 /** The generated Firebase project that the emulators run; it also holds their logs. */
@@ -18,8 +19,8 @@ export function getEmulatorDataDirectory(): string {
 }
 
 /**
- * Starts the Auth, Firestore and Functions emulators on `host`, and sets the environment variables
- * that connect this process's Admin SDK to them.
+ * Starts the Auth, Firestore and Functions emulators and the SMTP server on `host`, and sets the
+ * environment variables that connect this process's Admin SDK to them.
  */
 export async function startEmulators(host = '127.0.0.1'): Promise<RunningServer> {
   const ports = getConfiguredPorts();
@@ -31,7 +32,8 @@ export async function startEmulators(host = '127.0.0.1'): Promise<RunningServer>
     FIREBASE_AUTH_EMULATOR_HOST: `127.0.0.1:${ports.auth}`,
   });
   await writeProject(directory, host, ports);
-  return startServerProcess({
+  const smtpServer = await startSmtpServer(host, ports);
+  const emulators = await startServerProcess({
     command: 'firebase',
     args: ['emulators:start', '--only', 'auth,firestore,functions', '--project', DEV_PROJECT_ID],
     cwd: directory,
@@ -39,11 +41,21 @@ export async function startEmulators(host = '127.0.0.1'): Promise<RunningServer>
     readyPattern: /All emulators ready/,
     logFile: join(directory, 'emulators.log'),
   });
+  return {
+    async stop() {
+      await emulators.stop();
+      await smtpServer.stop();
+    },
+  };
 }
 
 async function writeProject(directory: string, host: string, ports: DevPorts): Promise<void> {
   const functionsDirectory = join(directory, 'functions');
-  await bundleFunctions('dev/functions/index.ts', functionsDirectory);
+  await bundleFunctions(
+    'dev/functions/index.ts',
+    functionsDirectory,
+    'dev/functions/signInPage.ts',
+  );
   await copyFile('functions/package.json', join(functionsDirectory, 'package.json'));
   await copyFile('firestore.rules', join(directory, 'firestore.rules'));
   const config = {

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { PreviewApi } from '@dev/browser/startPreviewApp';
 import { TEST_LOGINS } from '@dev/testLogins';
 
+import { SentCodes } from './SentCodes';
 import { ToggleGroup } from './ToggleGroup';
 
 const LOGIN_OPTIONS = [
@@ -22,6 +23,7 @@ export function AccountControls({ preview }: { preview: PreviewApi }): ReactNode
         value={userId}
         onChange={(id) => void (id ? preview.signInAs(id) : services.backend.account.signOut())}
       />
+      <SentCodes ports={preview.ports} />
     </section>
   );
 }

@@ -1,0 +1,4 @@
+import { createPageAuth } from './phoneSignIn';
+import { startSignInPage } from './startSignInPage';
+
+startSignInPage(createPageAuth());

@@ -1,0 +1,55 @@
+import { initializeApp } from 'firebase/app';
+import {
+  initializeAuth,
+  inMemoryPersistence,
+  RecaptchaVerifier,
+  signInWithPhoneNumber,
+} from 'firebase/auth';
+import type { Auth, ConfirmationResult, UserCredential } from 'firebase/auth';
+import pTimeout from 'p-timeout';
+
+import { parsePhoneNumber } from '@domain/accounts/contact';
+import { SignInError } from '@domain/accounts/signInError';
+import { MINUTE_MS } from '@domain/time';
+
+import { callApi } from './callApi';
+import { startCodeStep, type CodeVerifier } from './codeStep';
+import { getInput } from './elements';
+import { pageConfig } from './pageConfig';
+import { setSubmitAction } from './steps';
+
+/** Includes solving a reCAPTCHA challenge. Firebase waits forever for one that was dismissed. */
+const SEND_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** The browser keeps no session: the page only proves the phone number to the server. */
+export function createPageAuth(): Auth {
+  const app = initializeApp({ apiKey: pageConfig.firebaseApiKey });
+  const auth = initializeAuth(app, { persistence: inMemoryPersistence });
+  auth.languageCode = pageConfig.language;
+  return auth;
+}
+
+export function setUpPhoneSignIn(auth: Auth): void {
+  const recaptcha = new RecaptchaVerifier(auth, 'recaptcha', { size: 'invisible' });
+  const input = getInput('phone');
+  // reCAPTCHA downloads while the driver types. If that fails, sending the code loads it again.
+  input.addEventListener('input', () => recaptcha.render().catch(console.warn), { once: true });
+
+  setSubmitAction('phone', async () => {
+    const phoneNumber = parsePhoneNumber(input.value);
+    if (!phoneNumber) throw new SignInError('invalid_phone_number');
+    await startCodeStep('phone', { phoneNumber }, async () => {
+      const confirmation = signInWithPhoneNumber(auth, phoneNumber, recaptcha);
+      return createSmsCodeVerifier(await pTimeout(confirmation, { milliseconds: SEND_TIMEOUT_MS }));
+    });
+  });
+}
+
+function createSmsCodeVerifier(confirmation: ConfirmationResult): CodeVerifier {
+  let credential: UserCredential | undefined;
+  return async (code) => {
+    // Firebase accepts a code once, so a retry after a failed `verifyPhone` reuses its result.
+    credential ??= await confirmation.confirm(code);
+    return callApi('verifyPhone', { idToken: await credential.user.getIdToken() });
+  };
+}
