@@ -1,8 +1,10 @@
 import * as z from 'zod';
 
+import { userProfileSchema } from '@/lib/backend/accountClient';
 import { logError } from '@/lib/logError';
 import type { Services } from '@/lib/services';
-import { ROLES } from '@domain/accounts/user';
+import { shareInFlight } from '@/utils/shareInFlight';
+import { MINUTE_MS } from '@domain/time';
 
 import { subscribeToResume } from './deviceStore';
 import type { DeviceStore } from './deviceStore';
@@ -10,16 +12,17 @@ import { createPersistedStore } from './persistedStore';
 import type { PersistedStore } from './persistedStore';
 import type { SettingsStore } from './settingsStore';
 
-const schema = z.object({
-  userId: z.string().nullable(),
-  profile: z.object({ role: z.enum(ROLES), displayName: z.string().optional() }).nullable(),
-});
+/** Longer than other requests, because the server rewrites every report of the account. */
+const DELETION_TIMEOUT_MS = MINUTE_MS;
+
+const schema = z.object({ userId: z.string().nullable(), profile: userProfileSchema.nullable() });
 
 interface SessionState extends z.infer<typeof schema> {
-  /** Set when that account has been deleted from this phone, so that stores erase its data. */
+  /** Set when that account has been deleted, here or elsewhere, so that stores erase its data. */
   deletedUserId: string | null;
   setUserId(userId: string | null): void;
   refreshProfile(): Promise<void>;
+  deleteAccount(): Promise<void>;
 }
 
 export type SessionStore = PersistedStore<SessionState>;
@@ -39,18 +42,39 @@ export function createSessionStore(
         if (userId !== get().userId) set({ userId, profile: null });
         void get().refreshProfile();
       },
-      async refreshProfile() {
+      refreshProfile: () =>
+        syncProfile().catch((error: unknown) => logError('Refreshing the profile', error)),
+      deleteAccount: shareInFlight(async () => {
         const { userId } = get();
-        if (userId === null) return;
-        try {
-          const profile = await backend.account.fetchProfile(userId);
-          if (get().userId === userId) set({ profile });
-        } catch (error) {
-          logError('Fetching the profile', error);
-        }
-      },
+        await backend.callFunction('deleteAccount', {}, { timeoutMs: DELETION_TIMEOUT_MS });
+        await endDeletedSession(userId);
+      }),
     }),
   );
+
+  async function syncProfile(): Promise<void> {
+    const { userId } = store.getState();
+    if (userId === null) return;
+    const profile = await backend.account.fetchProfile(userId);
+    if (store.getState().userId !== userId) return;
+    if (profile === null) return endDeletedSession(userId);
+
+    store.setState({ profile });
+    const { language } = settings.getState();
+    if (profile.language !== language) await backend.account.savePreferences(userId, { language });
+  }
+
+  function endDeletedSession(deletedUserId: string | null): Promise<void> {
+    store.setState({ userId: null, profile: null, deletedUserId });
+    return backend.account.signOut();
+  }
+
   subscribeToResume(device, () => void store.getState().refreshProfile());
+  settings.subscribe(({ language }, previous) => {
+    // Hydration changes the language too, but it ends before the app is in the foreground.
+    if (language !== previous.language && device.getState().isForeground) {
+      void store.getState().refreshProfile();
+    }
+  });
   return store;
 }

@@ -1,3 +1,4 @@
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { SignInScreen } from './SignInScreen';
 
-export const accountRoutes = { SignIn: SignInScreen };
+export const accountRoutes = { SignIn: SignInScreen, DeleteAccount: DeleteAccountScreen };

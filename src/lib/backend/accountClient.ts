@@ -1,15 +1,25 @@
-import type { Role, UserPreferences } from '@domain/accounts/user';
+import * as z from 'zod';
 
-export interface UserProfile {
-  role: Role;
-  displayName?: string;
-}
+import { ROLES, type UserPreferences } from '@domain/accounts/user';
+import { languageSchema } from '@domain/language';
+
+export const userProfileSchema = z.object({
+  role: z.enum(ROLES),
+  language: languageSchema,
+  displayName: z.string().optional(),
+  isSuspended: z.boolean().optional(),
+  /** The phone number or e-mail address, as `maskContact` shortens it. */
+  maskedContact: z.string().optional(),
+});
+
+export type UserProfile = z.infer<typeof userProfileSchema>;
 
 export interface AccountClient {
   /** Calls `listener` once the stored session has loaded, and on every sign-in and sign-out. */
   subscribeToUserId(listener: (userId: string | null) => void): void;
   signInWithToken(customToken: string): Promise<void>;
   signOut(): Promise<void>;
-  fetchProfile(userId: string): Promise<UserProfile>;
+  /** Resolves to `null` for a deleted account. Afterwards the ID token has the profile's role. */
+  fetchProfile(userId: string): Promise<UserProfile | null>;
   savePreferences(userId: string, preferences: Partial<UserPreferences>): Promise<void>;
 }
