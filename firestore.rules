@@ -162,8 +162,9 @@ service cloud.firestore {
     }
 
     match /corrections/{correctionId} {
-      function hasStation(correction) {
-        return correction.stationId.matches('[A-Za-z0-9][\\w-]{0,127}');
+      // The pattern of domain/documentId.ts, which the moderation callables require.
+      function isDocumentId(id) {
+        return id.matches('[A-Za-z0-9][\\w-]{0,127}');
       }
 
       function hasLocation(correction) {
@@ -174,11 +175,11 @@ service cloud.firestore {
         let kind = correction.kind;
         let fieldCount = correction.size();
         return (kind == 'wrong_location' && fieldCount == 8
-            && hasStation(correction) && hasLocation(correction))
-          || (kind == 'closed' && fieldCount == 6 && hasStation(correction))
+            && isDocumentId(correction.stationId) && hasLocation(correction))
+          || (kind == 'closed' && fieldCount == 6 && isDocumentId(correction.stationId))
           || (kind == 'new_station' && fieldCount == 7 && hasLocation(correction))
           || (kind == 'other' && fieldCount == 6
-            && hasStation(correction) && correction.text.trim() != '');
+            && isDocumentId(correction.stationId) && correction.text.trim() != '');
       }
 
       function canSuggestCorrection(correction) {
@@ -191,7 +192,7 @@ service cloud.firestore {
       }
 
       allow read: if isOwner(resource.data.userId);
-      allow create: if canSuggestCorrection(request.resource.data);
+      allow create: if isDocumentId(correctionId) && canSuggestCorrection(request.resource.data);
       // Only a retry of the same write, while the correction is pending.
       allow update: if canSuggestCorrection(request.resource.data)
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['createdAt']);

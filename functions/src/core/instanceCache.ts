@@ -8,6 +8,7 @@ import type { ServerContext } from './context';
 import { readQueryPages } from './queryPages';
 
 const DEFAULT_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+const PAGE_SIZE = 2500;
 
 /** A write can become visible after a read whose `readTime` is later than its `updatedAt`. */
 const OVERLAP_MS = 5 * SECOND_MS;
@@ -89,7 +90,7 @@ export class InstanceCache<Document extends { updatedAt: Timestamp }, Value> {
   ): Promise<{ changedEntries: Map<string, CacheEntry<Value>>; readAt: number }> {
     const changedEntries = new Map<string, CacheEntry<Value>>();
     let readAt = Infinity;
-    for await (const page of readQueryPages(query)) {
+    for await (const page of readQueryPages(query, PAGE_SIZE)) {
       // The first page's time, so that the next refresh covers writes made between pages.
       readAt = Math.min(readAt, page.readTime.toMillis());
       for (const document of page.docs) {

@@ -1,11 +1,11 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
-import { getDistanceM } from '@domain/geo/coordinates';
 import type { ReportRejection } from '@domain/reports/callables';
 import { checkSubmission } from '@domain/reports/checkSubmission';
 import { checkRateLimits } from '@domain/reports/rateLimit';
 import type { ReportSubmission } from '@domain/reports/report';
+import { getReportDistanceM } from '@domain/reports/reportFix';
 import type { ServerContext } from '@functions/core/context';
 import type { ReportDocument } from '@functions/core/documents';
 import { readStation } from '@functions/stations/readStation';
@@ -22,8 +22,8 @@ export async function storeReport(
 ): Promise<StoredReport | ReportRejection> {
   const now = context.getCurrentTime();
   const station = await readStation(context, submission.stationId);
-  const distanceM = getDistanceM(station, { lat: submission.reportLat, lng: submission.reportLng });
-  const report = createStoredReport(submission, userId, distanceM, now);
+  const position = { lat: submission.reportLat, lng: submission.reportLng };
+  const report = createStoredReport(submission, userId, getReportDistanceM(position, station), now);
   const reportReference = context.collections.waitReports.doc(submission.reportId);
   const rateLimitReference = getRateLimitReference(context, userId);
 
@@ -70,8 +70,7 @@ function createStoredReport(
     ...fields,
     ...(note && { note }),
     userId,
-    // Rounded to a decimetre, so that floating-point error cannot reject exactly 300 m.
-    distanceM: Number(distanceM.toFixed(1)),
+    distanceM,
     state: 'accepted',
     flags: 0,
     createdAt: Timestamp.fromMillis(Math.round(Math.max(0, now - ageMs))),

@@ -6,9 +6,8 @@ import type { HistoricalReport } from '@domain/estimates/computeTypicalWaits';
 import type { TypicalWaits } from '@domain/estimates/typicalWaits';
 import { DAY_MS, getKolkataDayStart } from '@domain/time';
 import type { ServerContext } from '@functions/core/context';
-import { readQueryPages } from '@functions/core/queryPages';
 
-import { hasFinalSamples, readShardSamples, saveDailySamples } from './dailySamples';
+import { hasFinalSamples, readReportSamples, readShardSamples, saveDailySamples } from './dailySamples';
 import type { WaitSample } from './dailySamples';
 import { saveTypicalWaits } from './saveTypicalWaits';
 import { SHARD_COUNT } from './shards';
@@ -24,11 +23,12 @@ export async function aggregateTypicalWaits(context: ServerContext): Promise<voi
     if (!(await hasFinalSamples(context, dayStart))) await saveDailySamples(context, dayStart);
   }
 
-  const hiddenKeys = await readHiddenSampleKeys(context, firstDayStart);
+  const hiddenSamplesByStationId = await readHiddenSamples(context, firstDayStart);
   const typicalWaitsByStationId = new Map<string, TypicalWaits>();
   for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex++) {
     for (const [stationId, samples] of await readShardSamples(context, shardIndex, firstDayStart)) {
-      const reports = samples.map((sample) => toHistoricalReport(stationId, sample, hiddenKeys));
+      const hiddenSamples = hiddenSamplesByStationId.get(stationId) ?? [];
+      const reports = samples.map((sample) => toHistoricalReport(sample, hiddenSamples));
       typicalWaitsByStationId.set(stationId, computeTypicalWaits(reports, now));
     }
   }
@@ -36,35 +36,28 @@ export async function aggregateTypicalWaits(context: ServerContext): Promise<voi
   logger.info('Aggregated typical waits', { stationCount: typicalWaitsByStationId.size });
 }
 
-/** Samples have no report id, which would link them to a user. */
-function getSampleKey(stationId: string, createdAt: number, waitMinutes: number): string {
-  return `${stationId}/${createdAt}/${waitMinutes}`;
-}
-
 /** Read on every run, because a report can be hidden or restored after its day was sampled. */
-async function readHiddenSampleKeys(
+function readHiddenSamples(
   context: ServerContext,
   startTime: number,
-): Promise<Set<string>> {
-  const hiddenReports = context.collections.waitReports
-    .where('state', '==', 'hidden')
-    .where('createdAt', '>=', Timestamp.fromMillis(startTime));
-  const keys = new Set<string>();
-  for await (const page of readQueryPages(hiddenReports)) {
-    for (const report of page.docs) {
-      const { stationId, createdAt, waitMinutes } = report.data();
-      keys.add(getSampleKey(stationId, createdAt.toMillis(), waitMinutes));
-    }
-  }
-  return keys;
+): Promise<Map<string, WaitSample[]>> {
+  return readReportSamples(
+    context.collections.waitReports
+      .where('state', '==', 'hidden')
+      .where('createdAt', '>=', Timestamp.fromMillis(startTime))
+      .orderBy('createdAt', 'desc'),
+  );
 }
 
 function toHistoricalReport(
-  stationId: string,
   [createdAt, waitMinutes, driverBucket]: WaitSample,
-  hiddenKeys: ReadonlySet<string>,
+  hiddenSamples: readonly WaitSample[],
 ): HistoricalReport {
-  const isHidden = hiddenKeys.has(getSampleKey(stationId, createdAt, waitMinutes));
+  // Matched by value, because a report id would link the sample to a user.
+  const isHidden = hiddenSamples.some(
+    ([hiddenCreatedAt, hiddenMinutes]) =>
+      hiddenCreatedAt === createdAt && hiddenMinutes === waitMinutes,
+  );
   return {
     createdAt,
     waitMinutes,

@@ -1,10 +1,11 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import type { CollectionReference } from 'firebase-admin/firestore';
+import type { CollectionReference, Query } from 'firebase-admin/firestore';
 
 import { HISTORY_WINDOW_MS } from '@domain/estimates/computeTypicalWaits';
 import { DAY_MS, HOUR_MS } from '@domain/time';
 import type { ServerContext } from '@functions/core/context';
 import { getCollection } from '@functions/core/documents';
+import type { ReportDocument } from '@functions/core/documents';
 import { appendToMultimap } from '@functions/core/multimap';
 import { readQueryPages } from '@functions/core/queryPages';
 
@@ -47,7 +48,9 @@ export async function saveDailySamples(context: ServerContext, dayStart: number)
   const dayEnd = dayStart + DAY_MS;
   const isFinal = context.getCurrentTime() >= dayEnd + LATE_ARRIVAL_MARGIN_MS;
   const expiresAt = Timestamp.fromMillis(dayEnd + HISTORY_WINDOW_MS);
-  const samplesByStationId = await readReportSamples(context, dayStart, dayEnd);
+  const samplesByStationId = await readReportSamples(context.collections.waitReports
+    .where('createdAt', '>=', Timestamp.fromMillis(dayStart))
+    .where('createdAt', '<', Timestamp.fromMillis(dayEnd)));
   await Promise.all(
     encodeShards(samplesByStationId).map((shard, shardIndex) =>
       getSamplesCollection(context)
@@ -76,14 +79,7 @@ export async function readShardSamples(
   return samplesByStationId;
 }
 
-async function readReportSamples(
-  context: ServerContext,
-  startTime: number,
-  endTime: number,
-): Promise<Map<string, WaitSample[]>> {
-  const reports = context.collections.waitReports
-    .where('createdAt', '>=', Timestamp.fromMillis(startTime))
-    .where('createdAt', '<', Timestamp.fromMillis(endTime));
+export async function readReportSamples(reports: Query<ReportDocument>): Promise<Map<string, WaitSample[]>> {
   const samplesByStationId = new Map<string, WaitSample[]>();
   for await (const page of readQueryPages(reports)) {
     for (const report of page.docs) {

@@ -39,6 +39,11 @@ describe('a new correction', () => {
     expect(await saveCorrection(fields)).toBe('denied');
   });
 
+  it('with an id that the moderation callables refuse is denied', async () => {
+    const correction = clients.owner.doc('corrections/first.copy');
+    expect(await getAccess(correction.set(buildCorrectionDocument()))).toBe('denied');
+  });
+
   it('by a suspended driver is denied', async () => {
     await collections.users.doc('owner').update({ isSuspended: true });
     expect(await saveCorrection()).toBe('denied');
