@@ -3,8 +3,8 @@ import { DAY_MS, getKolkataDayStart, MINUTE_MS } from '@domain/time';
 import { MAX_REPORT_AGE_MS } from './report';
 import type { RejectionReason, WaitReport } from './report';
 
-export const STATION_REPORT_INTERVAL_MS = 20 * MINUTE_MS;
-export const MAX_DAILY_REPORT_COUNT = 20;
+const STATION_REPORT_INTERVAL_MS = 20 * MINUTE_MS;
+const MAX_DAILY_REPORT_COUNT = 20;
 
 /** An older report cannot limit any submission. */
 export const RATE_LIMIT_LOOKBACK_MS = DAY_MS + MAX_REPORT_AGE_MS;

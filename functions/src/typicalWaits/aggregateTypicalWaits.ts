@@ -7,7 +7,12 @@ import type { TypicalWaits } from '@domain/estimates/typicalWaits';
 import { DAY_MS, getKolkataDayStart } from '@domain/time';
 import type { ServerContext } from '@functions/core/context';
 
-import { hasFinalSamples, readReportSamples, readShardSamples, saveDailySamples } from './dailySamples';
+import {
+  hasFinalSamples,
+  readReportSamples,
+  readShardSamples,
+  saveDailySamples,
+} from './dailySamples';
 import type { WaitSample } from './dailySamples';
 import { saveTypicalWaits } from './saveTypicalWaits';
 import { SHARD_COUNT } from './shards';

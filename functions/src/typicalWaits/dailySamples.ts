@@ -48,9 +48,11 @@ export async function saveDailySamples(context: ServerContext, dayStart: number)
   const dayEnd = dayStart + DAY_MS;
   const isFinal = context.getCurrentTime() >= dayEnd + LATE_ARRIVAL_MARGIN_MS;
   const expiresAt = Timestamp.fromMillis(dayEnd + HISTORY_WINDOW_MS);
-  const samplesByStationId = await readReportSamples(context.collections.waitReports
-    .where('createdAt', '>=', Timestamp.fromMillis(dayStart))
-    .where('createdAt', '<', Timestamp.fromMillis(dayEnd)));
+  const samplesByStationId = await readReportSamples(
+    context.collections.waitReports
+      .where('createdAt', '>=', Timestamp.fromMillis(dayStart))
+      .where('createdAt', '<', Timestamp.fromMillis(dayEnd)),
+  );
   await Promise.all(
     encodeShards(samplesByStationId).map((shard, shardIndex) =>
       getSamplesCollection(context)
@@ -79,7 +81,9 @@ export async function readShardSamples(
   return samplesByStationId;
 }
 
-export async function readReportSamples(reports: Query<ReportDocument>): Promise<Map<string, WaitSample[]>> {
+export async function readReportSamples(
+  reports: Query<ReportDocument>,
+): Promise<Map<string, WaitSample[]>> {
   const samplesByStationId = new Map<string, WaitSample[]>();
   for await (const page of readQueryPages(reports)) {
     for (const report of page.docs) {

@@ -35,7 +35,16 @@ describe.each(CLIENT_NAMES)('the client %s', (name) => {
     'reportRateLimits',
     'typicalWaits',
     'dailyWaitSamples',
-    'unlistedCollection',
+    'reportFlags',
+    'moderationActions',
+    'accountDeletions',
+    'authorizationCodes',
+    'emailCodes',
+    'passkeyChallenges',
+    'passkeys',
+    'retainedSuspensions',
+    'signInRateLimits',
+    'signInSessions',
     'users/owner/unlistedCollection',
   ])('has no access to its own document in %s', async (collectionName) => {
     await firestore.collection(collectionName).doc(name).set({ userId: name });
