@@ -1,7 +1,9 @@
 import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentType, ReactNode } from 'react';
 
+import { startCarDisplay } from '@/car/startCarDisplay';
 import type { Services } from '@/lib/services';
+import { startReminders } from '@/reminders/startReminders';
 import { createRuntime, type Runtime } from '@/store/runtime';
 
 import { AppProviders } from './AppProviders';
@@ -16,6 +18,8 @@ interface App {
 export function createApp(services: Services): App {
   void SplashScreen.preventAutoHideAsync();
   const runtime = createRuntime(services);
+  startReminders(runtime);
+  startCarDisplay(runtime);
 
   function RootComponent(): ReactNode {
     return (

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { FirebaseOptions } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 
-import { appStateVisibility } from './device/appVisibility';
+import { createCarServices } from './car/carServices';
+import { systemDeepLinks } from './device/deepLinks';
 import { systemLinkOpener } from './device/linkOpener';
 import { netInfoNetworkMonitor } from './device/networkMonitor';
 import { createFirebaseBackend } from './firebase/firebaseBackend';
@@ -10,6 +11,8 @@ import { createFirebaseClients } from './firebase/firebaseClients';
 import type { FirebaseClients } from './firebase/firebaseClients';
 import { expoLocationProvider } from './location/expoLocationProvider';
 import { NativeMapView } from './map/NativeMapView';
+import { createExpoGeofenceMonitor } from './reminders/expoGeofenceMonitor';
+import { createExpoNotifier } from './reminders/expoNotifier';
 import type { Services } from './services';
 import { createSignInBrowser } from './signIn/signInBrowser';
 
@@ -23,9 +26,12 @@ export function createPhoneServices(clients: FirebaseClients, signInUrl: string)
     signInBrowser: createSignInBrowser(signInUrl),
     storage: AsyncStorage,
     network: netInfoNetworkMonitor,
-    appVisibility: appStateVisibility,
     location: expoLocationProvider,
+    geofences: createExpoGeofenceMonitor(),
+    notifier: createExpoNotifier(),
     links: systemLinkOpener,
+    deepLinks: systemDeepLinks,
     MapView: NativeMapView,
+    ...createCarServices(),
   };
 }

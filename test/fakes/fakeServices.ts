@@ -1,12 +1,16 @@
 import { createFakeBackend } from './fakeBackend';
+import { createFakeCarDisplay } from './fakeCarDisplay';
+import { createFakeDeepLinks } from './fakeDeepLinks';
+import { createFakeGeofences } from './fakeGeofences';
 import { createFakeLocation } from './fakeLocation';
 import { FakeMapView } from './FakeMapView';
+import { createFakeNotifier } from './fakeNotifier';
 import { createFakeObservable } from './fakeObservable';
 import { createFakeSignInBrowser } from './fakeSignInBrowser';
 import { createFakeStorage } from './fakeStorage';
 
 /**
- * `options` also takes those of `createFakeBackend` and `createFakeLocation`. Without a `storage`,
+ * `options` also takes those of the fakes that it is passed to. Without a `storage`,
  * the driver has finished onboarding in `language`.
  */
 export function createFakeServices(options = {}) {
@@ -18,6 +22,10 @@ export function createFakeServices(options = {}) {
     network,
     appVisibility: createFakeObservable(options.isForeground ?? true),
     location: createFakeLocation(options),
+    geofences: createFakeGeofences(options),
+    notifier: createFakeNotifier(options),
+    deepLinks: createFakeDeepLinks(options),
+    carDisplay: createFakeCarDisplay(options),
     links: {
       openUrl: jest.fn(async () => undefined),
       openSystemSettings: jest.fn(async () => undefined),

@@ -11,6 +11,8 @@ import type {
 export interface SimulatedDeviceState {
   isOnline: boolean;
   locationPermission: PermissionStatus;
+  backgroundLocationPermission: PermissionStatus;
+  notificationPermission: PermissionStatus;
   fix: LocationFix;
 }
 
@@ -29,20 +31,30 @@ export function createSimulatedDevice(): SimulatedDevice {
   const initialState: SimulatedDeviceState = {
     isOnline: true,
     locationPermission: 'undetermined',
+    backgroundLocationPermission: 'undetermined',
+    notificationPermission: 'undetermined',
     fix: DEFAULT_FIX,
   };
   return createStore(persist(() => initialState, { name: 'preview/device' }));
 }
 
+/** A permission whose prompt the driver always accepts. */
+export function createSimulatedPermission(
+  device: SimulatedDevice,
+  name: 'locationPermission' | 'backgroundLocationPermission' | 'notificationPermission',
+): Pick<LocationProvider, 'getPermissionStatus' | 'requestPermission'> {
+  return {
+    getPermissionStatus: async () => device.getState()[name],
+    async requestPermission() {
+      if (device.getState()[name] === 'undetermined') device.setState({ [name]: 'granted' });
+      return device.getState()[name];
+    },
+  };
+}
+
 export function createSimulatedLocation(device: SimulatedDevice): LocationProvider {
   return {
-    getPermissionStatus: async () => device.getState().locationPermission,
-    async requestPermission() {
-      if (device.getState().locationPermission === 'undetermined') {
-        device.setState({ locationPermission: 'granted' });
-      }
-      return device.getState().locationPermission;
-    },
+    ...createSimulatedPermission(device, 'locationPermission'),
     getLastKnownFix: async () => device.getState().fix,
     getCurrentFix: async () => device.getState().fix,
   };

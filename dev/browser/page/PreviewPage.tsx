@@ -6,7 +6,9 @@ import type { ReactNode } from 'react';
 import type { PreviewApi } from '@dev/browser/startPreviewApp';
 
 import { AccountControls } from './AccountControls';
+import { CarControls } from './CarControls';
 import { DeviceControls } from './DeviceControls';
+import { ReminderControls } from './ReminderControls';
 
 /** The app in a phone-sized frame, with the controls that stand in for a phone beside it. */
 export function PreviewPage(): ReactNode {
@@ -30,6 +32,8 @@ export function PreviewPage(): ReactNode {
           <>
             <AccountControls preview={preview} />
             <DeviceControls preview={preview} />
+            <ReminderControls preview={preview} />
+            <CarControls car={preview.car} />
           </>
         )}
       </aside>
