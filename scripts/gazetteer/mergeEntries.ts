@@ -1,6 +1,6 @@
 import { getDistanceKm } from '@domain/geo/coordinates';
 import type { GazetteerEntry } from '@functions/destinations/gazetteer';
-import { toConsonantKey, toPhoneticKey } from '@functions/destinations/phoneticKey';
+import { toConsonantKey, toPhoneticKey } from '@domain/phoneticKey';
 
 import type { SourceEntry } from './sourceEntry';
 

@@ -1,7 +1,8 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
+import { toConsonantKey, toPhoneticKey } from '@domain/phoneticKey';
+
 import type { GazetteerEntry } from './gazetteer';
-import { toConsonantKey, toPhoneticKey } from './phoneticKey';
 
 const MAX_RESULT_COUNT = 8;
 

@@ -1,1 +1,9 @@
-export const mapRoutes = {};
+import { SHEET_OPTIONS } from '@/app/navigation/sheetOptions';
+
+import { MapSearchScreen } from './MapSearchScreen';
+import { StationChoiceScreen } from './StationChoiceScreen';
+
+export const mapRoutes = {
+  MapSearch: MapSearchScreen,
+  StationChoice: { screen: StationChoiceScreen, options: SHEET_OPTIONS },
+};

@@ -1,8 +1,12 @@
 import type { Services } from '@/lib/services';
 import type { CoreStores } from '@/store/coreStores';
 
-export type MapStores = object;
+import { createMapStore, type MapStore } from './mapStore';
 
-export function createMapStores(services: Services, core: CoreStores): MapStores {
-  return {};
+export interface MapStores {
+  map: MapStore;
+}
+
+export function createMapStores(services: Services, _core: CoreStores): MapStores {
+  return { map: createMapStore(services) };
 }

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, IconButton } from '@/components/ui/primitives';
+import { SPACING } from '@/constants/layout';
+import { useAddStationAction } from '@/hooks/map/useAddStationAction';
+import { getBoundsCenter } from '@domain/geo/bounds';
+import type { Bounds } from '@domain/geo/bounds';
+
+interface MapButtonsProps {
+  viewport: Bounds | null;
+  onLocate: () => void;
+}
+
+export function MapButtons({ viewport, onLocate }: MapButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const addStation = useAddStationAction(viewport ? getBoundsCenter(viewport) : undefined);
+  return (
+    <Column gap="sm" style={styles.buttons}>
+      <IconButton
+        icon="map-marker-plus-outline"
+        variant="floating"
+        accessibilityLabel={addStation.label}
+        onPress={addStation.onPress}
+      />
+      <IconButton
+        icon="crosshairs-gps"
+        variant="floating"
+        color="primaryText"
+        accessibilityLabel={t('map.location.locate')}
+        onPress={onLocate}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { alignSelf: 'flex-end', marginVertical: SPACING.md, marginRight: SPACING.lg },
+});
