@@ -241,6 +241,15 @@ describe('saving', () => {
     expect(queryButton('Saved')).toBeDisabled();
   });
 
+  it('saves a guest’s plan after sign-in without planning again', async () => {
+    const vehicleChoice = { kind: 'preset', presetId: 'ertiga' };
+    const { backend } = (await renderPlan({ userId: null, vehicleChoice })).services;
+    await pressControl('Save');
+    await actAndFlush(() => backend.account.signInWithToken('driver-1'));
+    expect(await screen.findByRole('button', { name: 'Saved' })).toBeOnTheScreen();
+    expect(backend.callables.planTrip).toHaveBeenCalledTimes(1);
+  });
+
   it('shows a failed save, and retries it with the same id', async () => {
     const { saveDocument } = (await renderPlan()).services.backend.trips;
     saveDocument.mockRejectedValueOnce(new BackendError('deadline-exceeded'));
