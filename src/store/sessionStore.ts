@@ -15,7 +15,12 @@ import type { SettingsStore } from './settingsStore';
 /** Longer than other requests, because the server rewrites every report of the account. */
 const DELETION_TIMEOUT_MS = MINUTE_MS;
 
-const schema = z.object({ userId: z.string().nullable(), profile: userProfileSchema.nullable() });
+const schema = z.object({
+  userId: z.string().nullable(),
+  profile: userProfileSchema.nullable(),
+  /** True from a deletion request until its outcome is known, since its response can be lost. */
+  isDeletionPending: z.boolean(),
+});
 
 interface SessionState extends z.infer<typeof schema> {
   /** Set when that account has been deleted, here or elsewhere, so that stores erase its data. */
@@ -37,17 +42,22 @@ export function createSessionStore(
     (set, get) => ({
       userId: null,
       profile: null,
+      isDeletionPending: false,
       deletedUserId: null,
       setUserId(userId) {
-        if (userId !== get().userId) set({ userId, profile: null });
+        if (userId !== get().userId) {
+          // At launch, Firebase drops the session of an account that no longer exists.
+          if (get().isDeletionPending) markDeleted();
+          set({ userId, profile: null });
+        }
         void get().refreshProfile();
       },
       refreshProfile: () =>
         syncProfile().catch((error: unknown) => logError('Refreshing the profile', error)),
       deleteAccount: shareInFlight(async () => {
-        const { userId } = get();
+        set({ isDeletionPending: true });
         await backend.callFunction('deleteAccount', {}, { timeoutMs: DELETION_TIMEOUT_MS });
-        await endDeletedSession(userId);
+        await endDeletedSession();
       }),
     }),
   );
@@ -57,16 +67,22 @@ export function createSessionStore(
     if (userId === null) return;
     const profile = await backend.account.fetchProfile(userId);
     if (store.getState().userId !== userId) return;
-    if (profile === null) return endDeletedSession(userId);
+    if (profile === null) return endDeletedSession();
 
-    store.setState({ profile });
+    store.setState({ profile, isDeletionPending: false });
     const { language } = settings.getState();
     if (profile.language !== language) await backend.account.savePreferences(userId, { language });
   }
 
-  function endDeletedSession(deletedUserId: string | null): Promise<void> {
-    store.setState({ userId: null, profile: null, deletedUserId });
+  function endDeletedSession(): Promise<void> {
+    markDeleted();
     return backend.account.signOut();
+  }
+
+  function markDeleted(): void {
+    const deletedUserId = store.getState().userId;
+    if (deletedUserId === null) return;
+    store.setState({ userId: null, profile: null, isDeletionPending: false, deletedUserId });
   }
 
   subscribeToResume(device, () => void store.getState().refreshProfile());

@@ -9,6 +9,7 @@ import { SignInError, type SignInErrorReason } from '@domain/accounts/signInErro
 import type { AccountContext } from './accountServices';
 import { pageLanguageSchema, parseAuthorizationRequest } from './authorizationCodes';
 import { callEndpoint, isEndpointName } from './endpoints';
+import { readPageAssets } from './page/pageAssets';
 import { renderInvalidLinkPage, renderSignInPage } from './page/renderPage';
 import { createSecurityHeaders } from './page/securityHeaders';
 import { getCallerId } from './rateLimits';
@@ -39,6 +40,12 @@ export function createSignInApp(context: AccountContext): Express {
     const page = { settings: context.settings, language, nonce: response.locals.nonce };
     if (parseAuthorizationRequest(context, query)) response.send(await renderSignInPage(page));
     else response.status(400).send(await renderInvalidLinkPage(page));
+  });
+
+  app.get('/fonts/:language', async ({ params }, response) => {
+    const language = pageLanguageSchema.parse(params.language);
+    const { fontFaces } = await readPageAssets(context.settings.pageDirectory, language);
+    response.type('css').set('Cache-Control', 'public, max-age=86400').send(fontFaces);
   });
 
   app.post('/api/:name', async (request, response) => {

@@ -53,7 +53,9 @@ function updateResendCountdown(resendAt: number): void {
   const remainingSeconds = Math.ceil((resendAt - Date.now()) / SECOND_MS);
   const isWaiting = remainingSeconds > 0;
   getElement<HTMLButtonElement>('resend-code').disabled = isWaiting;
-  getElement('resend-delay').textContent = isWaiting ? `(${remainingSeconds})` : '';
+  const delay = getElement('resend-delay');
+  delay.hidden = !isWaiting;
+  delay.textContent = `0:${String(remainingSeconds).padStart(2, '0')}`;
   window.clearTimeout(countdownTimer);
   if (isWaiting) countdownTimer = window.setTimeout(updateResendCountdown, SECOND_MS, resendAt);
 }

@@ -10,6 +10,11 @@
     sans-serif;
 }
 
+/* Baloo's letters are smaller than Nunito's at the same font size. */
+:root:not(:lang(en)) {
+  font-size: 106.25%;
+}
+
 * {
   box-sizing: border-box;
   margin: 0;
@@ -35,19 +40,13 @@ header {
   font-weight: 800;
 }
 
-.logo {
-  width: 24px;
-  fill: var(--primary);
-}
-
-.logo polyline {
-  stroke: var(--onPrimary);
-  stroke-width: 4;
-}
-
-svg {
-  stroke-linecap: round;
-  stroke-linejoin: round;
+header::before {
+  content: '';
+  width: 36px;
+  height: 36px;
+  background: var(--primary);
+  mask-image: url('@assets/notification-icon.png');
+  mask-size: contain;
 }
 
 .icon {
@@ -56,6 +55,8 @@ svg {
   fill: none;
   stroke: currentColor;
   stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
 }
 
 .icon-tile {
@@ -71,6 +72,16 @@ svg {
 .icon-tile .icon {
   width: 40px;
   stroke-width: 1.7;
+}
+
+.notice {
+  margin-top: 16vh;
+  text-align: center;
+}
+
+.notice .icon-tile {
+  margin: 0 auto 32px;
+  transform: scale(1.3);
 }
 
 .invalid-link .icon-tile {

@@ -5,7 +5,7 @@ import {
   RecaptchaVerifier,
   signInWithPhoneNumber,
 } from 'firebase/auth';
-import type { Auth, ConfirmationResult, UserCredential } from 'firebase/auth';
+import type { Auth, UserCredential } from 'firebase/auth';
 import pTimeout from 'p-timeout';
 
 import { parsePhoneNumber } from '@domain/accounts/contact';
@@ -30,26 +30,31 @@ export function createPageAuth(): Auth {
 }
 
 export function setUpPhoneSignIn(auth: Auth): void {
-  const recaptcha = new RecaptchaVerifier(auth, 'recaptcha', { size: 'invisible' });
   const input = getInput('phone');
   // reCAPTCHA downloads while the driver types. If that fails, sending the code loads it again.
-  input.addEventListener('input', () => recaptcha.render().catch(console.warn), { once: true });
+  const preloadRecaptcha = (): void => void createRecaptcha(auth).render().catch(console.warn);
+  input.addEventListener('input', preloadRecaptcha, { once: true });
 
   setSubmitAction('phone', async () => {
     const phoneNumber = parsePhoneNumber(input.value);
     if (!phoneNumber) throw new SignInError('invalid_phone_number');
-    await startCodeStep('phone', { phoneNumber }, async () => {
-      const confirmation = signInWithPhoneNumber(auth, phoneNumber, recaptcha);
-      return createSmsCodeVerifier(await pTimeout(confirmation, { milliseconds: SEND_TIMEOUT_MS }));
-    });
+    await startCodeStep('phone', { phoneNumber }, () => sendSmsCode(auth, phoneNumber));
   });
 }
 
-function createSmsCodeVerifier(confirmation: ConfirmationResult): CodeVerifier {
+async function sendSmsCode(auth: Auth, phoneNumber: string): Promise<CodeVerifier> {
+  // A used verifier is not always reusable, so each SMS gets its own.
+  const request = signInWithPhoneNumber(auth, phoneNumber, createRecaptcha(auth));
+  const confirmation = await pTimeout(request, { milliseconds: SEND_TIMEOUT_MS });
   let credential: UserCredential | undefined;
   return async (code) => {
     // Firebase accepts a code once, so a retry after a failed `verifyPhone` reuses its result.
     credential ??= await confirmation.confirm(code);
     return callApi('verifyPhone', { idToken: await credential.user.getIdToken() });
   };
+}
+
+function createRecaptcha(auth: Auth): RecaptchaVerifier {
+  const container = document.body.appendChild(document.createElement('div'));
+  return new RecaptchaVerifier(auth, container, { size: 'invisible' });
 }

@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase/auth';
 
 import { setUpEmailSignIn } from './emailSignIn';
+import { loadFonts } from './loadFonts';
 import { pageConfig } from './pageConfig';
 import { setUpPasskeySignIn } from './passkeySignIn';
 import { setUpPhoneSignIn } from './phoneSignIn';
@@ -9,4 +10,5 @@ export function startSignInPage(auth: Auth): void {
   setUpPhoneSignIn(auth);
   setUpPasskeySignIn();
   if (pageConfig.isEmailEnabled) setUpEmailSignIn();
+  loadFonts();
 }

@@ -13,9 +13,3 @@ export type IconName = keyof typeof ICON_PATHS;
 export function renderIcon(name: IconName): string {
   return `<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="${ICON_PATHS[name]}"/></svg>`;
 }
-
-/** The app's map pin. */
-export const LOGO = `<svg class="logo" viewBox="0 0 36 44" aria-hidden="true">
-  <path d="M11 0h14q11 0 11 11v14q0 11-11 11l-7 8-7-8Q0 36 0 25V11Q0 0 11 0z"/>
-  <polyline points="18 9 18 19 25 23"/>
-</svg>`;

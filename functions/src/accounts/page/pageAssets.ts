@@ -6,7 +6,7 @@ import type { Language } from '@domain/language';
 /** The directory beside the functions' bundle that holds one assets file for each language. */
 export const PAGE_DIRECTORY_NAME = 'signInPage';
 
-/** Everything is inlined in the HTML, so that the page loads with one request. */
+/** `script` and `styles` are inlined in the HTML, so that the page works after one request. */
 export interface PageAssets {
   script: string;
   styles: string;

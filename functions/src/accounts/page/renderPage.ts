@@ -2,7 +2,6 @@ import type { Language } from '@domain/language';
 import type { AccountSettings } from '@functions/accounts/accountServices';
 import type { PageConfig } from '@functions/accounts/pageApi';
 
-import { LOGO } from './icons';
 import { readPageAssets, type PageAssets } from './pageAssets';
 import { renderInvalidLinkNotice, renderSteps } from './renderSteps';
 import { PAGE_TEXT } from './text';
@@ -26,7 +25,6 @@ export async function renderSignInPage(page: Page): Promise<string> {
   };
   const body = `
     <main>${renderSteps(text, config.isEmailEnabled)}</main>
-    <div id="recaptcha"></div>
     <script id="config" type="application/json">${JSON.stringify(config)}</script>
     <script nonce="${nonce}">${assets.script}</script>`;
   return renderDocument(page, assets, body);
@@ -34,11 +32,12 @@ export async function renderSignInPage(page: Page): Promise<string> {
 
 export async function renderInvalidLinkPage(page: Page): Promise<string> {
   const assets = await readPageAssets(page.settings.pageDirectory, page.language);
-  const body = `<main>${renderInvalidLinkNotice(PAGE_TEXT[page.language])}</main>`;
+  const body = `
+    <main>${renderInvalidLinkNotice(PAGE_TEXT[page.language])}</main>
+    <style nonce="${page.nonce}">${assets.fontFaces}</style>`;
   return renderDocument(page, assets, body);
 }
 
-// The fonts come last: on a slow network the form shows and works before they have arrived.
 function renderDocument({ language, nonce }: Page, assets: PageAssets, body: string): string {
   const text = PAGE_TEXT[language];
   return `<!doctype html>
@@ -51,9 +50,8 @@ function renderDocument({ language, nonce }: Page, assets: PageAssets, body: str
     <style nonce="${nonce}">${assets.styles}</style>
   </head>
   <body>
-    <header>${LOGO}${text.appName}</header>
+    <header>${text.appName}</header>
     ${body}
-    <style nonce="${nonce}">${assets.fontFaces}</style>
   </body>
 </html>`;
 }

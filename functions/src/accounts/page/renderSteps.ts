@@ -14,7 +14,7 @@ export function renderSteps(text: PageText, isEmailEnabled: boolean): string {
 
 export function renderInvalidLinkNotice({ invalidLinkTitle, errors }: PageText): string {
   const heading = renderHeading('alert', invalidLinkTitle, errors.invalid_request);
-  return `<section class="invalid-link">${heading}</section>`;
+  return `<section class="notice invalid-link">${heading}</section>`;
 }
 
 function renderPhoneStep({ phone, actions }: PageText, isEmailEnabled: boolean): string {
@@ -59,12 +59,12 @@ function renderCodeStep({ code }: PageText): string {
     <p id="code-error" role="alert"></p>
     <button id="code-submit" class="primary">${code.verify}</button>
     <button id="resend-code" type="button">${code.resend} <span id="resend-delay"></span></button>
-    <button id="change-recipient" type="button">${code.goBack}</button>
+    <button id="change-recipient" type="button">${code.changeRecipient}</button>
   </form>`;
 }
 
 function renderPasskeyStep({ passkey }: PageText): string {
-  return `<form id="passkey-step" hidden>
+  return `<form id="passkey-step" class="notice" hidden>
     ${renderHeading('fingerprint', passkey.title, passkey.message)}
     <p id="passkey-error" role="alert"></p>
     <button id="passkey-submit" class="primary">${passkey.create}</button>
@@ -73,7 +73,7 @@ function renderPasskeyStep({ passkey }: PageText): string {
 }
 
 function renderReturnStep({ done }: PageText): string {
-  return `<form id="return-step" hidden>
+  return `<form id="return-step" class="notice" hidden>
     ${renderHeading('check', done.title, done.message)}
     <p id="return-error" role="alert"></p>
     <button id="return-submit" class="primary">${done.openApp}</button>

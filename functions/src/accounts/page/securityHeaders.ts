@@ -13,7 +13,7 @@ export function createSecurityHeaders(settings: AccountSettings, nonce: string):
       directives: {
         defaultSrc: ["'none'"],
         scriptSrc: [`'nonce-${nonce}'`, RECAPTCHA_URL, 'https://www.gstatic.com/recaptcha/'],
-        styleSrc: [`'nonce-${nonce}'`],
+        styleSrc: [`'nonce-${nonce}'`, "'self'"],
         fontSrc: ['data:'],
         imgSrc: ['data:'],
         connectSrc: ["'self'", RECAPTCHA_URL, ...settings.authOrigins],

@@ -18,7 +18,12 @@ import { useIsModerator, useUserId } from '@/hooks/useSession';
 const AVATAR_SIZE = 52;
 
 export function AccountCard(): ReactNode {
-  return <Card>{useUserId() === null ? <GuestInvitation /> : <AccountSummary />}</Card>;
+  const isGuest = useUserId() === null;
+  return (
+    <Card>
+      <Column gap="md">{isGuest ? <GuestInvitation /> : <AccountSummary />}</Column>
+    </Card>
+  );
 }
 
 function GuestInvitation(): ReactNode {

@@ -27,7 +27,7 @@ export const en = {
     label: '6-digit code',
     verify: 'Verify',
     resend: 'Send the code again',
-    goBack: 'Go back',
+    changeRecipient: 'Not yours? Change it',
   },
   passkey: {
     title: 'Skip the code next time',

@@ -29,7 +29,7 @@ export const gu: typeof en = {
     label: '6 આંકડાનો કોડ',
     verify: 'ચકાસો',
     resend: 'કોડ ફરી મોકલો',
-    goBack: 'પાછા જાઓ',
+    changeRecipient: 'લખવામાં ભૂલ થઈ? બદલો',
   },
   passkey: {
     title: 'હવે પછી કોડની જરૂર નહીં',

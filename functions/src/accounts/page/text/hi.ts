@@ -29,7 +29,7 @@ export const hi: typeof en = {
     label: '6 अंकों का कोड',
     verify: 'जाँचें',
     resend: 'कोड फिर से भेजें',
-    goBack: 'वापस जाएँ',
+    changeRecipient: 'लिखने में गलती हुई? बदलें',
   },
   passkey: {
     title: 'अगली बार कोड की ज़रूरत नहीं',
