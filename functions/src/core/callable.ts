@@ -1,3 +1,5 @@
+import { promisify } from 'node:util';
+import compression from 'compression';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import type { CallableFunction, CallableOptions, CallableRequest } from 'firebase-functions/https';
 import type * as z from 'zod';
@@ -13,6 +15,9 @@ export const FUNCTION_OPTIONS = {
   memory: '256MiB',
   maxInstances: 5,
 } as const;
+
+// Second-generation functions send responses uncompressed.
+const enableCompression = promisify(compression());
 
 export interface Caller {
   userId: string;
@@ -69,6 +74,7 @@ function createCallable<Request, Identity, Response>(
   authorize: (call: CallableRequest) => Promise<Identity>,
 ): Callable<Response> {
   return onCall({ ...FUNCTION_OPTIONS, ...options }, async (call) => {
+    if (call.rawRequest?.res) await enableCompression(call.rawRequest, call.rawRequest.res);
     const identity = await authorize(call);
     return handle(parseRequest(schema, call.data), identity);
   });

@@ -5,7 +5,13 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { DEV_PROJECT_ID, getConfiguredPorts } from '@dev/ports';
 import { FUNCTIONS_REGION } from '@domain/callables';
-import { auth, clearEmulators, insertStation, insertUser } from '@test/server/support/database';
+import {
+  auth,
+  clearEmulators,
+  insertReport,
+  insertStation,
+  insertUser,
+} from '@test/server/support/database';
 
 import { buildSubmission } from './reportServer';
 
@@ -53,6 +59,22 @@ describe('the report callables over HTTP', () => {
 
     // The emulated instance may hold a cache from an earlier test file for up to 10 s.
     await expect.poll(getEstimates, { timeout: 60_000, interval: 500 }).toContainEqual(estimate);
+  });
+
+  it('compress a response of over 1 KB', async () => {
+    for (let index = 0; index < 10; index++) await insertReport();
+    const origin = `http://127.0.0.1:${ports.functions}`;
+
+    const response = await fetch(
+      `${origin}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/getStationDetail`,
+      {
+        method: 'POST',
+        headers: { 'Accept-Encoding': 'gzip', 'Content-Type': 'application/json' },
+        body: JSON.stringify({ data: { stationId: 'ashram-road' } }),
+      },
+    );
+
+    expect(response.headers.get('Content-Encoding')).toBe('gzip');
   });
 
   it("reject a guest's submission with unauthenticated", async () => {
