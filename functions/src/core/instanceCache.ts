@@ -10,8 +10,8 @@ import { readQueryPages } from './queryPages';
 const DEFAULT_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 const PAGE_SIZE = 2500;
 
-/** A write can become visible after a read whose `readTime` is later than its `updatedAt`. */
-const OVERLAP_MS = 5 * SECOND_MS;
+/** A write can become visible this long after its `updatedAt`, so refreshes overlap by it. */
+export const MAX_WRITE_DELAY_MS = 5 * SECOND_MS;
 
 interface InstanceCacheOptions<Document, Value> {
   collection: CollectionReference<Document>;
@@ -81,7 +81,7 @@ export class InstanceCache<Document extends { updatedAt: Timestamp }, Value> {
   private getQuery(now: number): Query<Document> {
     const { collection, getInitialQuery } = this.options;
     if (!this.snapshot) return getInitialQuery?.(now) ?? collection;
-    const changedSince = Timestamp.fromMillis(this.snapshot.readAt - OVERLAP_MS);
+    const changedSince = Timestamp.fromMillis(this.snapshot.readAt - MAX_WRITE_DELAY_MS);
     return collection.where('updatedAt', '>=', changedSince);
   }
 

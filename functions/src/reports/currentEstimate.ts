@@ -1,38 +1,29 @@
-import type { QuerySnapshot } from 'firebase-admin/firestore';
-
 import { computeEstimate } from '@domain/estimates/computeEstimate';
 import type { WaitEstimate } from '@domain/estimates/estimate';
 import type { ResponseTimes } from '@domain/reports/callables';
-import type { WaitReport } from '@domain/reports/report';
 import type { ServerContext } from '@functions/core/context';
-import type { ReportDocument } from '@functions/core/documents';
 
 import { getNoGasReportedAt } from './noGasState';
-import { toWaitReport } from './reportDocuments';
+import type { StationReports } from './stationReports';
 
-interface CurrentEstimate extends ResponseTimes {
+interface CurrentEstimate extends ResponseTimes, StationReports {
   estimate: WaitEstimate;
-  reports: WaitReport[];
 }
 
-/**
- * Computes one station's estimate without the instance cache. `pendingReports` must include every
- * accepted report of the station in the estimate window.
- */
+/** Reads the no-gas state in parallel with `pendingReports`, and computes the estimate from both. */
 export async function readCurrentEstimate(
   context: ServerContext,
   stationId: string,
-  pendingReports: Promise<QuerySnapshot<ReportDocument>>,
+  pendingReports: Promise<StationReports>,
 ): Promise<CurrentEstimate> {
-  const [reportSnapshot, state] = await Promise.all([
+  const [{ reports, readAt }, state] = await Promise.all([
     pendingReports,
     context.collections.stationStates.doc(stationId).get(),
   ]);
-  const reports = reportSnapshot.docs.map(toWaitReport);
   const serverTime = context.getCurrentTime();
   return {
     serverTime,
-    readAt: Math.min(reportSnapshot.readTime.toMillis(), state.readTime.toMillis()),
+    readAt: Math.min(readAt, state.readTime.toMillis()),
     estimate: computeEstimate(stationId, reports, getNoGasReportedAt(state), serverTime),
     reports,
   };

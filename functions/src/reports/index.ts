@@ -17,7 +17,7 @@ import { aggregateTypicalWaits } from '@functions/typicalWaits/aggregateTypicalW
 import { getTypicalWaits } from '@functions/typicalWaits/getTypicalWaits';
 
 import { eraseReportCoordinates } from './eraseReportCoordinates';
-import { getStationDetail } from './getStationDetail';
+import { createStationDetailHandler } from './getStationDetail';
 import { getWaitEstimates } from './getWaitEstimates';
 import { submitReport } from './submitReport';
 
@@ -50,7 +50,7 @@ export function createReportFunctions(
     }),
     getStationDetail: createPublicCallable({
       schema: stationRequestSchema,
-      handle: ({ stationId }, userId) => getStationDetail(context, stationData, stationId, userId),
+      handle: createStationDetailHandler(context, stationData),
     }),
     submitReport: createDriverCallable(context, {
       schema: reportSubmissionSchema,

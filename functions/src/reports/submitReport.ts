@@ -6,7 +6,7 @@ import type { ServerContext } from '@functions/core/context';
 
 import { readCurrentEstimate } from './currentEstimate';
 import { recomputeNoGasState } from './noGasState';
-import { queryAcceptedReports, restrictToEstimateWindow } from './reportDocuments';
+import { readWindowReports } from './stationReports';
 import { storeReport } from './storeReport';
 
 export async function submitReport(
@@ -27,11 +27,10 @@ export async function submitReport(
   }
   logger.info('Accepted report', { pumpStatus, ageMs: submission.ageMs });
 
-  const acceptedReports = queryAcceptedReports(context, stationId);
   const { serverTime, readAt, estimate } = await readCurrentEstimate(
     context,
     stationId,
-    restrictToEstimateWindow(acceptedReports, context.getCurrentTime()).get(),
+    readWindowReports(context, stationId, context.getCurrentTime()),
   );
   return { accepted: true, serverTime, readAt, estimate };
 }

@@ -36,7 +36,7 @@ async function findAllowedReplacements(replaceValue, isSelected = () => true) {
     if ((await saveTrip(trip)) === 'allowed') allowedPaths.push(path);
     parent[key] = value;
   }
-  return allowedPaths;
+  return allowedPaths.sort();
 }
 
 describe('the trip rules', () => {
@@ -87,13 +87,13 @@ describe('the trip rules', () => {
 
   it('allow null only in the nullable fields', async () => {
     expect(await findAllowedReplacements(() => null)).toEqual([
-      'vehicleId',
-      'originName',
-      'stops.0.backup',
-      'gap',
       'arrival',
       'arrival.nearestStation',
+      'gap',
       'nearestToOrigin',
+      'originName',
+      'stops.0.backup',
+      'vehicleId',
     ]);
   });
 });
