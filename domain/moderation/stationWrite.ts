@@ -5,7 +5,7 @@ import { INDIA_BOUNDS } from '@domain/geo/bounds';
 import { stationFieldsSchema } from '@domain/stations/station';
 import type { StationFields } from '@domain/stations/station';
 
-export type StationField = keyof StationFields;
+type StationField = keyof StationFields;
 /** An empty string and an absent value are equal, so an empty string clears an optional field. */
 export type StationValues = Partial<StationFields>;
 

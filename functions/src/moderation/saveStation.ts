@@ -45,6 +45,7 @@ async function createStation(
     await assertRetry(context, { type: 'create_station', target: `station/${stationId}` });
   } else {
     await assertBelowStationLimit(context);
+    // `addressText` is required, and `mergeValues` would skip an empty one.
     transaction.set(snapshot.ref, { source, addressText: '' }, { merge: true });
   }
   mergeValues(context, 'create_station', snapshot, values);

@@ -1,10 +1,24 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenHeader } from '@/components/ui/primitives';
+import { CorrectionFormLayout } from '@/components/ui/corrections/CorrectionFormLayout';
+import { NewStationFields } from '@/components/ui/corrections/NewStationFields';
+import { useAppStore } from '@/hooks/useRuntime';
+import type { Coordinates } from '@domain/geo/coordinates';
 
-export function AddStationScreen(
-  props: StaticScreenProps<{ initialPosition?: { lat: number; lng: number } }>,
-): ReactNode {
-  return <Screen header={<ScreenHeader title="" />}>{null}</Screen>;
+export function AddStationScreen({
+  route,
+}: StaticScreenProps<{ initialPosition?: Coordinates }>): ReactNode {
+  const { t } = useTranslation();
+  const userPosition = useAppStore('location', (state) => state.position);
+  const position = route.params.initialPosition ?? userPosition;
+  return (
+    <CorrectionFormLayout
+      title={t('corrections.add.title')}
+      defaultValues={{ kind: 'new_station', text: '', lat: position?.lat, lng: position?.lng }}
+    >
+      <NewStationFields />
+    </CorrectionFormLayout>
+  );
 }

@@ -1,1 +1,59 @@
-export const corrections = {};
+export const corrections = {
+  send: 'Send suggestion',
+  sent: 'Thank you! A moderator will check it.',
+  tooLong: 'This is too long. Shorten it.',
+  kinds: {
+    wrong_location: 'Wrong place on the map',
+    closed: 'Closed for good',
+    new_station: 'New pump',
+    other: 'Name, hours or other detail',
+  },
+  pin: {
+    hint: 'Drag the map until the pin is on the pump.',
+    unplaced: 'Zoom in and drag the map to put the pin on the pump.',
+    move: 'Move pin',
+    useLocation: 'Use my location',
+    locating: 'Finding you…',
+    noLocation: 'Could not get your location. Drag the map instead.',
+  },
+  duplicate: {
+    listed: '{{name}} is {{distance}} from this pin. Is it the same pump?',
+    closed: '{{name}}, marked as closed down, is {{distance}} from this pin. Is it the same pump?',
+    view: 'View',
+  },
+  add: {
+    title: 'Add missing pump',
+    description: 'Put it on the map for every driver',
+    nameLabel: 'Pump name (optional)',
+    namePlaceholder: 'As written on the board',
+    reviewNotice: 'It shows on the map after a moderator checks it.',
+  },
+  suggest: {
+    title: 'Suggest correction',
+    question: 'What is wrong with {{name}}?',
+    note: 'Note (optional)',
+    change: 'What should we change?',
+    changeMissing: 'Write what should be changed.',
+  },
+  own: {
+    title: 'My suggestions',
+    description: 'See which ones were approved',
+    emptyTitle: 'No suggestions yet',
+    emptyMessage: 'Add a pump that is missing, or open a pump and tap Suggest correction.',
+    states: { pending: 'Waiting for a moderator', approved: 'Approved', rejected: 'Not accepted' },
+  },
+  flag: {
+    title: 'Flag report',
+    question: 'What is wrong with it?',
+    send: 'Send flag',
+    sent: 'Thank you. Your flag was counted.',
+    flagged: 'You flagged this report',
+    reasons: {
+      wrong_wait: 'Wrong wait',
+      wrong_status: 'Wrong pump status',
+      offensive: 'Rude words',
+      spam: 'Advert or spam',
+      other: 'Something else',
+    },
+  },
+};

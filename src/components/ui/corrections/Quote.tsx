@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/primitives';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createStyleHook } from '@/hooks/useTheme';
+
+/** Text that a driver wrote. Renders nothing without `text`. */
+export function Quote({ text }: { text: string | undefined }): ReactNode {
+  const styles = useStyles();
+  if (!text) return null;
+  return (
+    <View style={styles.quote}>
+      <Text variant="bodySmall">{`“${text}”`}</Text>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  quote: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.fill,
+  },
+}));
