@@ -10,9 +10,12 @@ export const TILE_SIZE_DP = 256;
 /** Markers also cover the map under the floating controls, and the start of a pan. */
 const MARKER_AREA_SCALE = 2;
 
-const LOCAL_VIEW_STATION_COUNT = 8;
-const MIN_LOCAL_VIEW_RADIUS_KM = 1.5;
+const LOCAL_VIEW_STATION_COUNT = 6;
+const MIN_LOCAL_VIEW_RADIUS_KM = 1;
 const LOCAL_VIEW_MARGIN_SCALE = 1.25;
+
+/** About 50 km. */
+const MAX_BROWSED_SPAN_DEGREES = 0.5;
 
 const POLL_AREA_SCALE = 1.3;
 /** About 11 km. */
@@ -53,6 +56,16 @@ export function getLocalBounds(stations: readonly Station[], position: Coordinat
   }).map(({ distanceKm }) => distanceKm);
   const radiusKm = Math.max(MIN_LOCAL_VIEW_RADIUS_KM, ...distancesKm);
   return getBoundsAround(position, radiusKm * LOCAL_VIEW_MARGIN_SCALE);
+}
+
+/** The centre of `viewport`, if it is zoomed in on an area that the driver is not in. */
+export function getBrowsedPosition(
+  viewport: Bounds | null,
+  driverPosition: Coordinates | null,
+): Coordinates | undefined {
+  if (!viewport || getLongitudeSpan(viewport) > MAX_BROWSED_SPAN_DEGREES) return undefined;
+  if (driverPosition && isInBounds(driverPosition, viewport)) return undefined;
+  return getBoundsCenter(viewport);
 }
 
 /** Returns `current` itself while it still suits `required`, so a small move causes no request. */

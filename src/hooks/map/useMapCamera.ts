@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { useAppStore, useStores } from '@/hooks/useRuntime';
 import type { MapHandle } from '@/lib/map/mapView';
 import { showErrorToast } from '@/lib/toast';
-import { GUJARAT_BOUNDS } from '@domain/geo/bounds';
+import { GUJARAT_BOUNDS, isInBounds } from '@domain/geo/bounds';
 import type { Bounds } from '@domain/geo/bounds';
 import { getDistanceKm } from '@domain/geo/coordinates';
 import type { Coordinates } from '@domain/geo/coordinates';
@@ -51,11 +51,21 @@ export function useMapCamera(
     else if (!position || getDistanceKm(position, fix) > RECENTER_DISTANCE_KM) centerMap(fix);
   }
 
-  // The first fix, the first stations and each search move the map. Later fixes do not.
+  // The first fix, the first stations and each search move the map.
   const hasPosition = position !== null;
   const hasStations = stations.length > 0;
   const recenterMap = useEffectEvent(() => centerMap(searchedPosition ?? position));
   useEffect(() => recenterMap(), [hasPosition, hasStations, searchedPosition]);
+
+  // A later fix moves the map only when it takes the driver out of view.
+  const previousPosition = useRef(position);
+  const followDriver = useEffectEvent((from: Coordinates, to: Coordinates) => {
+    if (viewport && isInBounds(from, viewport) && !isInBounds(to, viewport)) centerMap(to);
+  });
+  useEffect(() => {
+    if (previousPosition.current && position) followDriver(previousPosition.current, position);
+    previousPosition.current = position;
+  }, [position]);
 
   const startBounds = position ? getLocalBounds(stations, position) : GUJARAT_BOUNDS;
   return {

@@ -8,7 +8,7 @@ import type { MapLine } from './mapView';
 /** A muted base map, so that the pins carry the only strong colours. */
 export const MAP_COLORS = {
   light: { land: '#E9EFEA', water: '#C9DFEA', street: '#FFFFFF', highway: '#F9E4AC' },
-  dark: { land: '#161D1B', water: '#0C1519', street: '#29312F', highway: '#3B4642' },
+  dark: { land: '#1E2624', water: '#101B20', street: '#2F3835', highway: '#44504B' },
 };
 
 interface LineStyle {

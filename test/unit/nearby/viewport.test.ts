@@ -10,7 +10,12 @@ import {
   isCluster,
   MAX_MARKER_COUNT,
 } from '@domain/nearby/clusters';
-import { containsBounds, getLocalBounds, getPollBounds } from '@domain/nearby/viewport';
+import {
+  containsBounds,
+  getBrowsedPosition,
+  getLocalBounds,
+  getPollBounds,
+} from '@domain/nearby/viewport';
 import { buildStationAt, DRIVER_POSITION } from '@test/builders/nearby';
 import { offsetNorth } from '@test/builders/station';
 
@@ -61,6 +66,17 @@ test('the local view of a driver whose nearest station is 20 km away includes it
   const station = buildStationAt('Highway', 20);
   expect(isInBounds(station, getLocalBounds([station], DRIVER_POSITION))).toBe(true);
 });
+
+test.each([
+  ['the whole state', GUJARAT_BOUNDS, null, undefined],
+  ["the driver's city", CITY_VIEWPORT, DRIVER_POSITION, undefined],
+  ['another city', CITY_VIEWPORT, { lat: 21.2, lng: 72.8 }, DRIVER_POSITION],
+])(
+  'the browsed position in a view of %s is set only away from the driver',
+  (_area, viewport, position, expected) => {
+    expect(getBrowsedPosition(viewport, position)).toEqual(expected);
+  },
+);
 
 describe('getPollBounds', () => {
   const cityPollBounds = getPollBounds(null, CITY_VIEWPORT);

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, IconButton, Row, Text } from '@/components/ui/primitives';
 import { useLinks } from '@/hooks/useLinks';
+import { useAppStore } from '@/hooks/useRuntime';
 import { formatDistance, formatDuration, joinParts } from '@/utils/format';
 import { formatHours } from '@/utils/formatHours';
 import type { RankedStation } from '@domain/nearby/fastestFill';
 
-import { MapCard, MapCardHeading } from './MapCard';
+import { CARD_FONT_SCALE_LIMIT, MapCard, MapCardHeading } from './MapCard';
 import { StationSummary } from './StationSummary';
 
 interface FastestFillCardProps extends RankedStation {
@@ -18,6 +19,10 @@ export function FastestFillCard(props: FastestFillCardProps): ReactNode {
   const { kind, station, distanceKm, totalMinutes, waitSource } = props;
   const { t } = useTranslation();
   const { openDirections } = useLinks();
+  const hasPollSucceeded = useAppStore(
+    'estimates',
+    (state) => state.updatedAt !== null && !state.hasPollFailed,
+  );
   const titleKey = kind === 'fastest' && waitSource !== 'live' ? 'likelyFastest' : kind;
   // A total that rests on the default wait ranks the station, but is not shown as a figure.
   const totalOrHours =
@@ -44,8 +49,8 @@ export function FastestFillCard(props: FastestFillCardProps): ReactNode {
           onPress={() => openDirections({ destination: station })}
         />
       </Row>
-      {kind === 'nearest' && (
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+      {kind === 'nearest' && hasPollSucceeded && (
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={CARD_FONT_SCALE_LIMIT}>
           {t('map.card.reportFirst')}
         </Text>
       )}

@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Column, IconButton } from '@/components/ui/primitives';
 import { SPACING } from '@/constants/layout';
 import { useAddStationAction } from '@/hooks/map/useAddStationAction';
-import { getBoundsCenter } from '@domain/geo/bounds';
+import { useAppStore } from '@/hooks/useRuntime';
 import type { Bounds } from '@domain/geo/bounds';
+import { getBrowsedPosition } from '@domain/nearby/viewport';
 
 interface MapButtonsProps {
   viewport: Bounds | null;
@@ -15,7 +16,8 @@ interface MapButtonsProps {
 
 export function MapButtons({ viewport, onLocate }: MapButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const addStation = useAddStationAction(viewport ? getBoundsCenter(viewport) : undefined);
+  const position = useAppStore('location', (state) => state.position);
+  const addStation = useAddStationAction(getBrowsedPosition(viewport, position));
   return (
     <Column gap="sm" style={styles.buttons}>
       <IconButton

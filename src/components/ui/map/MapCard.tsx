@@ -4,6 +4,9 @@ import { Column, Icon, Row, Text, type IconName } from '@/components/ui/primitiv
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useTheme';
 
+/** A larger card would hide a small phone's map. The list shows the same text at any size. */
+export const CARD_FONT_SCALE_LIMIT = 1.4;
+
 /** The surface that floats above the tab bar. */
 export function MapCard({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
@@ -19,7 +22,12 @@ export function MapCardHeading({ icon, title }: { icon: IconName; title: string 
     <Row gap="xs">
       <Icon name={icon} size={16} color="primaryText" />
       <Column fill>
-        <Text variant="label" color="primaryText" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="label"
+          color="primaryText"
+          role="heading"
+          maxFontSizeMultiplier={CARD_FONT_SCALE_LIMIT}
+        >
           {title}
         </Text>
       </Column>

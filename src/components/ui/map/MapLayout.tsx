@@ -38,7 +38,8 @@ export function MapLayout(props: MapLayoutProps): ReactNode {
 
   return (
     <View style={styles.screen}>
-      <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+      {/* Flattening this view as `aria-hidden` changes would re-attach the native map. */}
+      <View collapsable={false} aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
         {renderMap({
           top: Math.min(headerHeight + bannersHeight, maxPadding),
           bottom: Math.min(cardHeight + tabBarClearance, maxPadding),

@@ -7,7 +7,7 @@ import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
-import { MapCard } from './MapCard';
+import { CARD_FONT_SCALE_LIMIT, MapCard } from './MapCard';
 
 interface MessageCardProps {
   icon: IconName;
@@ -23,10 +23,10 @@ export function MessageCard({ icon, tone, title, message, action }: MessageCardP
       <Row gap="md">
         <IconTile icon={icon} tone={tone} size={48} />
         <Column fill>
-          <Text variant="subheading" role="heading" maxFontSizeMultiplier={1.4}>
+          <Text variant="subheading" role="heading" maxFontSizeMultiplier={CARD_FONT_SCALE_LIMIT}>
             {title}
           </Text>
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={CARD_FONT_SCALE_LIMIT}>
             {message}
           </Text>
         </Column>

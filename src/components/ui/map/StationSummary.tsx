@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,13 +11,18 @@ import { useEstimate } from '@/hooks/useStation';
 import { joinParts } from '@/utils/format';
 import type { Station } from '@domain/stations/station';
 
+import { CARD_FONT_SCALE_LIMIT } from './MapCard';
+
 interface StationSummaryProps {
   station: Station;
   detail?: string;
 }
 
 /** A station on the map's card. Pressing it opens the station. */
-export function StationSummary({ station, detail }: StationSummaryProps): ReactNode {
+export const StationSummary = memo(function StationSummary({
+  station,
+  detail,
+}: StationSummaryProps): ReactNode {
   const navigation = useNavigation();
   const estimate = useEstimate(station.id);
   const { name, warning, waitCaption, spokenWait } = useStationText(station);
@@ -28,21 +34,31 @@ export function StationSummary({ station, detail }: StationSummaryProps): ReactN
     >
       <WaitTile estimate={estimate} />
       <Column fill>
-        <Text variant="subheading" numberOfLines={1}>
+        <Text variant="subheading" maxFontSizeMultiplier={CARD_FONT_SCALE_LIMIT} numberOfLines={1}>
           {name}
         </Text>
         {detail ? (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={CARD_FONT_SCALE_LIMIT}
+            numberOfLines={2}
+          >
             {detail}
           </Text>
         ) : null}
-        <Text variant="caption" color="textMuted" numberOfLines={2}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={CARD_FONT_SCALE_LIMIT}
+          numberOfLines={2}
+        >
           {joinParts(warning, waitCaption)}
         </Text>
       </Column>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

@@ -9,6 +9,17 @@ import { buildEstimate } from '@test/builders/report';
 
 import { advanceTime, getMapBounds, PALDI, renderMap, VASNA } from './renderMap';
 
+// The library's own mock omits the handle, which holds the list's title and sort control.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  default: ({ handleComponent: Handle, children }) => (
+    <>
+      <Handle />
+      {children}
+    </>
+  ),
+}));
+
 function getShownNames() {
   return screen.getAllByText(/^(Vasna|Paldi)$/).map(({ props }) => props.children);
 }

@@ -64,6 +64,14 @@ describe('location', () => {
     expectMapCenter(MEHSANA);
   });
 
+  test('reopening the app in another town moves the map there', async () => {
+    const { services } = await renderMap();
+    await actAndFlush(() => services.appVisibility.setValue(false));
+    services.location.position = MEHSANA;
+    await actAndFlush(() => services.appVisibility.setValue(true));
+    expectMapCenter(MEHSANA);
+  });
+
   test('the locate button centres the map on a new fix', async () => {
     const { services } = await renderMap();
     services.location.position = MEHSANA;
@@ -206,6 +214,13 @@ describe('card', () => {
     expect(screen.getByText(/Be the first to report/)).toBeOnTheScreen();
   });
 
+  test('after a failed poll it does not claim that nobody has reported', async () => {
+    const getWaitEstimates = () => Promise.reject(new BackendError('unavailable'));
+    await renderMap({ callables: { getWaitEstimates } });
+    expect(screen.getByText('Nearest pump')).toBeOnTheScreen();
+    expect(screen.queryByText(/Be the first to report/)).toBeNull();
+  });
+
   test('an empty database invites the driver to add a pump', async () => {
     await renderMap({ stations: [] });
     expect(screen.getByText('No pumps on the map yet')).toBeOnTheScreen();
@@ -228,10 +243,11 @@ describe('card', () => {
   });
 
   test('a guest at a pump reaches the report sheet only after signing in', async () => {
-    const { services } = await renderMap({ position: VASNA });
+    const exchangeAuthorizationCode = () => ({ customToken: 'driver-1' });
+    await renderMap({ position: VASNA, callables: { exchangeAuthorizationCode } });
     await pressControl('Still 45 min?');
     expect(screen.queryByText('How long is the wait?')).toBeNull();
-    await actAndFlush(() => services.backend.userId.setValue('driver-1'));
+    await pressControl('Continue');
     expect(await screen.findByRole('button', { name: 'Send report' })).toBeOnTheScreen();
   });
 });
