@@ -27,7 +27,7 @@ export function createRuntime(services: Services): Runtime {
   const core = createCoreStores(services);
   const stores: Stores = {
     ...core,
-    ...createMapStores(services, core),
+    ...createMapStores(services),
     ...createReminderStores(services, core),
     ...createReportStores(services, core),
     ...createTripStores(services, core),

@@ -1,5 +1,4 @@
 import type { Services } from '@/lib/services';
-import type { CoreStores } from '@/store/coreStores';
 
 import { createMapStore, type MapStore } from './mapStore';
 
@@ -7,6 +6,6 @@ export interface MapStores {
   map: MapStore;
 }
 
-export function createMapStores(services: Services, _core: CoreStores): MapStores {
+export function createMapStores(services: Services): MapStores {
   return { map: createMapStore(services) };
 }

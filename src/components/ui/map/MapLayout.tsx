@@ -11,6 +11,8 @@ import { createStyleHook } from '@/hooks/useTheme';
 import { MAP_COLORS } from '@/lib/map/mapStyle';
 import type { MapViewProps } from '@/lib/map/mapView';
 
+import { HeaderScrim } from './HeaderScrim';
+
 /** Google Maps throws if its padding leaves no area, as enlarged text on a small phone could. */
 const MAX_PADDING_RATIO = 0.45;
 
@@ -46,6 +48,7 @@ export function MapLayout(props: MapLayoutProps): ReactNode {
         })}
       </View>
       <View onLayout={measureHeader} style={[styles.overlay, { paddingTop }]}>
+        <HeaderScrim />
         {header}
       </View>
       <Column fill style={styles.overlay}>
