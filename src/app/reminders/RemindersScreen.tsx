@@ -17,6 +17,8 @@ const STATUS_BANNERS = {
 export function RemindersScreen(): ReactNode {
   const { t } = useTranslation();
   const status = useAppStore('reminders', getReminderStatus);
+  // Once the driver has agreed, the permissions matter most and must fit on a small screen.
+  const hasAgreed = useAppStore('reminders', (state) => state.isEnabled) && status !== 'off';
   return (
     <Screen header={<ScreenHeader title={t('reminders.title')} />} footer={<ReminderActions />}>
       {status === 'off' ? (
@@ -29,8 +31,9 @@ export function RemindersScreen(): ReactNode {
       ) : (
         <Banner {...STATUS_BANNERS[status]} message={t(`reminders.status.${status}`)} />
       )}
+      {hasAgreed && <PermissionList />}
       <IconPoint icon="map-marker-check-outline" text={t('reminders.disclosure')} />
-      <PermissionList />
+      {!hasAgreed && <PermissionList />}
       <IconPoint icon="shield-lock-outline" text={t('reminders.privacy')} />
       <IconPoint icon="clock-outline" text={t('reminders.frequency')} />
     </Screen>

@@ -9,7 +9,7 @@ export const reminders = {
   disclosure:
     'Vaaro uses your location to notice when you reach a pump, even when the app is closed or not in use.',
   privacy: 'Your route is never tracked, and your arrivals stay on this phone.',
-  frequency: 'At most one reminder per pump in 2 hours.',
+  frequency: 'Each pump reminds you at most once in 2 hours.',
   permissionsTitle: 'What your phone must allow',
   permissions: {
     notifications: { title: 'Notifications', hint: 'To show the reminder' },

@@ -153,3 +153,13 @@ describe('signing out', () => {
     expect(app.getStatus()).toBe('off');
   });
 });
+
+it('deleting the account removes the regions and the stored history', async () => {
+  const callables = { deleteAccount: () => ({}) };
+  const { geofences, storage, stores } = await launchWithReminders({ callables });
+  await geofences.enterRegion('pump-1');
+  await stores.session.getState().deleteAccount();
+  await flushPromises();
+  expect(geofences.regions).toEqual([]);
+  expect(storage.values.get('vaaro/reminders')).not.toContain('pump-1');
+});

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Switch } from 'react-native';
 
 import { Card, Column, IconTile, Row, Text, Touchable } from '@/components/ui/primitives';
-import { COLORS } from '@/constants/colors';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useAppStore } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
@@ -44,8 +43,8 @@ export function ReminderRow(): ReactNode {
           <Column aria-hidden style={styles.indicator}>
             <Switch
               value={isOn}
-              trackColor={{ false: colors.inputBorder, true: colors.primary }}
-              thumbColor={COLORS.light.card}
+              trackColor={{ false: colors.border, true: colors.primarySoft }}
+              thumbColor={isOn ? colors.primary : colors.inputBorder}
             />
           </Column>
         </Row>
