@@ -18,3 +18,7 @@ export function getStopWarnings(
   if (station.status === 'unverified') warnings.push('unverified');
   return warnings;
 }
+
+export function mayPreventFilling(warning: StopWarning): boolean {
+  return warning !== 'low_pressure' && warning !== 'unverified';
+}

@@ -39,6 +39,10 @@ export function getUsableRangeKm(vehicle: VehicleSpec, fillPct: number): number 
   return getRangeKm(vehicle, Math.max(0, fillPct - vehicle.reservePct));
 }
 
+export function isAtReserve(vehicle: VehicleSpec, fillPct: number): boolean {
+  return fillPct <= vehicle.reservePct;
+}
+
 export function hasSameSpec(first: VehicleSpec, second: VehicleSpec): boolean {
   return (
     first.capacityKg === second.capacityKg &&

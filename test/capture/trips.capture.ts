@@ -19,6 +19,11 @@ async function captureWithText(page, name, text) {
   await captureState(page, name);
 }
 
+async function waitForToastToClose(page, text) {
+  await page.getByText(text).waitFor();
+  await page.getByText(text).waitFor({ state: 'detached' });
+}
+
 async function fillTripForm(page) {
   await pressControl(page, 'Trip', 'tab');
   await selectTown(page, 'From', 'Ahmedabad');
@@ -180,16 +185,20 @@ test('saved vehicles and trips', async ({ page }) => {
   await captureState(page, 'saved-vehicle-errors');
   await pressControl(page, 'Ertiga');
   await pressControl(page, 'Save vehicle');
-  await captureWithText(page, 'saved-vehicles', /on one fill/);
+  await waitForToastToClose(page, 'Vehicle saved');
+  await captureState(page, 'saved-vehicles');
   await pressControl(page, 'Delete Family Ertiga');
   await captureState(page, 'saved-delete');
   await pressControl(page, 'Cancel');
 
   await fillTripForm(page);
+  await pressControl(page, /^Family Ertiga/);
+  await captureState(page, 'trip-vehicle-picker-signed-in');
+  await pressControl(page, 'Back');
   await pressControl(page, 'Plan stops');
   await pressControl(page, 'Save');
-  await captureWithText(page, 'plan-saved', 'Trip saved');
-  await page.getByText('Trip saved').waitFor({ state: 'detached' });
+  await waitForToastToClose(page, 'Trip saved');
+  await captureState(page, 'plan-saved');
   await pressControl(page, 'Back');
   await pressControl(page, 'Saved', 'tab');
   await pressControl(page, 'Trips', 'radio');

@@ -63,6 +63,7 @@ function VehiclePlan({ initialInput, vehicleChoice, vehicle }: VehiclePlanProps)
   const input = { ...initialInput, strategy };
   const { data: plan, error, isPending, refetch } = usePlanQuery(input, vehicle);
   const trip = plan ? { input, vehicle, plan } : null;
+  const hasFirstPlanFailed = error !== null && strategy === initialInput.strategy;
 
   function openReplan(isFromHere: boolean): void {
     navigation.navigate('Replan', { input, vehicleChoice, isFromHere });
@@ -80,7 +81,9 @@ function VehiclePlan({ initialInput, vehicleChoice, vehicle }: VehiclePlanProps)
 
   return (
     <PlanLayout input={input} trip={trip} footer={renderFooter()}>
-      <StrategyPicker strategy={strategy} plan={plan} onChange={setStrategy} />
+      {!hasFirstPlanFailed && (
+        <StrategyPicker strategy={strategy} plan={plan} onChange={setStrategy} />
+      )}
       {isPending && <SkeletonList rowHeight={64} />}
       {error && <PlanFailure error={error} />}
       {trip && (

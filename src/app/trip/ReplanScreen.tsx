@@ -29,7 +29,7 @@ export function ReplanScreen({ route }: ReplanScreenProps): ReactNode {
   const [startFillPct, setStartFillPct] = useState(input.startFillPct);
   const vehicle = useTripVehicle(vehicleChoice);
   const selectVehicle = useAppStore('tripDraft', (state) => state.selectVehicle);
-  const { mutate: requestPosition, isPending, isError } = usePositionRequest();
+  const { requestPosition, isPending, isUnavailable } = usePositionRequest();
 
   function openPlan(nextInput: TripInput): void {
     selectVehicle(vehicleChoice);
@@ -38,7 +38,7 @@ export function ReplanScreen({ route }: ReplanScreenProps): ReactNode {
 
   function submitReplan(): void {
     if (!isFromHere) return openPlan({ ...input, startFillPct });
-    requestPosition(undefined, {
+    requestPosition({
       // A new id, so that saving the rest of a trip does not replace the whole one.
       onSuccess: (position) =>
         openPlan({
@@ -64,7 +64,7 @@ export function ReplanScreen({ route }: ReplanScreenProps): ReactNode {
       }
     >
       <FillCard fillPct={startFillPct} vehicle={vehicle} onChange={setStartFillPct} />
-      {isError && <LocationBanner message={t('trip.replan.noLocation')} />}
+      {isFromHere && isUnavailable && <LocationBanner message={t('trip.replan.noLocation')} />}
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Illustration } from '@/components/ui/illustrations/Illustration';
 import { Button, Column, ListRow, Screen, TabHeader, Text } from '@/components/ui/primitives';
@@ -13,6 +13,8 @@ import { getVehicleIcon } from '@/components/ui/trip/vehicleIcon';
 import { useTripSubmit } from '@/hooks/trip/useTripSubmit';
 import { useTripVehicle } from '@/hooks/trip/useTripVehicle';
 import { useAppStore } from '@/hooks/useRuntime';
+
+const MIN_INTRODUCTION_WINDOW_HEIGHT = 790;
 
 export function TripScreen(): ReactNode {
   const { t } = useTranslation();
@@ -42,16 +44,25 @@ export function TripScreen(): ReactNode {
           onPress={submitTrip}
         />
       </Column>
-      <Column gap="sm" align="center" justify="center" style={styles.introduction}>
-        <Illustration name="route" height={104} />
-        <Text variant="bodySmall" color="textMuted" align="center">
-          {t('trip.form.introduction')}
-        </Text>
-      </Column>
+      {!isLocationUnavailable && <Introduction />}
     </Screen>
   );
 }
 
+/** Fills the space below the form, on a phone that has any. */
+function Introduction(): ReactNode {
+  const { t } = useTranslation();
+  if (useWindowDimensions().height < MIN_INTRODUCTION_WINDOW_HEIGHT) return null;
+  return (
+    <Column gap="sm" align="center" justify="center" style={styles.introduction}>
+      <Illustration name="route" height={104} />
+      <Text variant="bodySmall" color="textMuted" align="center">
+        {t('trip.form.introduction')}
+      </Text>
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
-  introduction: { flexGrow: 1, alignSelf: 'center', maxWidth: 300 },
+  introduction: { flexGrow: 1 },
 });

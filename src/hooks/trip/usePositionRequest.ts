@@ -1,19 +1,34 @@
 import { useMutation } from '@tanstack/react-query';
-import type { UseMutationResult } from '@tanstack/react-query';
+import type { MutateOptions } from '@tanstack/react-query';
 
-import { useStores } from '@/hooks/useRuntime';
+import { useAppStore } from '@/hooks/useRuntime';
 import type { Coordinates } from '@domain/geo/coordinates';
 
-/** Takes one new fix on demand, after prompting for the permission if the system still allows it. */
-export function usePositionRequest(): UseMutationResult<Coordinates, Error, void> {
-  const { location } = useStores();
-  return useMutation({
-    async mutationFn() {
-      const { permission, requestPermission, refreshPosition } = location.getState();
+interface PositionRequest {
+  /** Takes one new fix, after prompting for the permission if the system still allows it. */
+  requestPosition(callbacks: MutateOptions<Coordinates>): void;
+  isPending: boolean;
+  /** The permission is denied, or a request failed and its cause remains. */
+  isUnavailable: boolean;
+}
+
+export function usePositionRequest(): PositionRequest {
+  const { permission, hasFixFailed, requestPermission, refreshPosition } = useAppStore(
+    'location',
+    (state) => state,
+  );
+  const { mutate, isPending, isError } = useMutation({
+    async mutationFn(): Promise<Coordinates> {
       if (permission !== 'granted') await requestPermission();
       const fix = await refreshPosition();
       if (!fix) throw new Error('No location fix is available');
       return { lat: fix.lat, lng: fix.lng };
     },
   });
+  return {
+    requestPosition: (callbacks) => mutate(undefined, callbacks),
+    isPending,
+    isUnavailable:
+      permission === 'denied' || (isError && (permission !== 'granted' || hasFixFailed)),
+  };
 }

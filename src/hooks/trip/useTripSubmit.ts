@@ -19,8 +19,10 @@ export function useTripSubmit(hasVehicle: boolean): TripSubmit {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { origin, destination, startFillPct } = useAppStore('tripDraft', (state) => state);
-  const isDenied = useAppStore('location', (state) => state.permission === 'denied');
   const positionRequest = usePositionRequest();
+  const locationField = origin === 'current_location' ? 'origin' : 'destination';
+  const isLocationUnavailable =
+    [origin, destination].includes('current_location') && positionRequest.isUnavailable;
 
   function openPlan(start: TripInput['origin'], end: TripInput['destination']): void {
     if (start.lat === end.lat && start.lng === end.lng) {
@@ -43,7 +45,7 @@ export function useTripSubmit(hasVehicle: boolean): TripSubmit {
     if (origin !== 'current_location' && destination !== 'current_location') {
       return openPlan(origin, destination);
     }
-    positionRequest.mutate(undefined, {
+    positionRequest.requestPosition({
       onSuccess: (position) =>
         openPlan(
           origin === 'current_location' ? { ...position, name: null } : origin,
@@ -51,13 +53,12 @@ export function useTripSubmit(hasVehicle: boolean): TripSubmit {
             ? { ...position, name: t('trip.myLocation') }
             : destination,
         ),
+      onError() {
+        // The first failure shows a banner; another attempt with the banner showing opens the search.
+        if (isLocationUnavailable) navigation.navigate('EndpointSearch', { field: locationField });
+      },
     });
   }
 
-  const needsLocation = origin === 'current_location' || destination === 'current_location';
-  return {
-    submitTrip,
-    isLocating: positionRequest.isPending,
-    isLocationUnavailable: needsLocation && (isDenied || positionRequest.isError),
-  };
+  return { submitTrip, isLocating: positionRequest.isPending, isLocationUnavailable };
 }

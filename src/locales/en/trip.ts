@@ -3,7 +3,7 @@ export const trip = {
   myLocation: 'My location',
   form: {
     title: 'Plan a trip',
-    introduction: 'We pick CNG stops on your route, with their waits.',
+    introduction: 'Know where to fill before you leave.',
     origin: { label: 'From', placeholder: 'Where do you start?' },
     destination: { label: 'To', placeholder: 'Where are you going?' },
     swap: 'Swap start and destination',
@@ -82,6 +82,7 @@ export const trip = {
   },
   gap: {
     shortfall: '{{distance}} short',
+    atReserve: 'Fill up first',
     range: 'No pump in reach from km {{fromKm}} to km {{toKm}}',
   },
   truncated: { title: 'More stops needed', detail: 'Replan when you reach stop {{order}}' },
@@ -94,6 +95,8 @@ export const trip = {
     infeasible:
       'No plan fits this trip. Your gas falls {{distance}} short on the stretch marked red.',
     atReserve: 'Your gas is down to the reserve. Fill up before you start.',
+    unreliableStops_one: 'Stop {{orders}} may be closed or out of gas.',
+    unreliableStops_other: 'Stops {{orders}} may be closed or out of gas.',
     truncated:
       'This trip needs more than {{order}} stops. Google Maps will take you to stop {{order}}; replan from there.',
     lowOnArrival: 'You may arrive with too little gas to reach the nearest pump.',

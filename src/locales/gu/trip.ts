@@ -5,7 +5,7 @@ export const trip: typeof en.trip = {
   myLocation: 'મારું લોકેશન',
   form: {
     title: 'મુસાફરી ગોઠવો',
-    introduction: 'તમારા રસ્તા પરના CNG સ્ટોપ અને ત્યાંની રાહ અમે બતાવીશું.',
+    introduction: 'નીકળતાં પહેલાં જાણો કે ગેસ ક્યાં ભરાવવો.',
     origin: { label: 'ક્યાંથી', placeholder: 'ક્યાંથી નીકળશો?' },
     destination: { label: 'ક્યાં સુધી', placeholder: 'ક્યાં જવું છે?' },
     swap: 'બંને જગ્યા અદલબદલ કરો',
@@ -68,7 +68,7 @@ export const trip: typeof en.trip = {
     arrival: '{{distance}} પર · {{fillPct}}% ગેસ બચશે',
     detour: 'રસ્તાથી {{distance}} દૂર',
     typicalWait: 'પહોંચો ત્યારે સામાન્ય રીતે {{wait}}',
-    backup: 'બીજો પંપ: {{name}}, {{distance}} પર',
+    backup: 'બીજો પંપ: {{distance}} પર {{name}}',
     noBackup: 'પહોંચી શકાય એવો બીજો પંપ નથી',
     directions: '{{name}} નો રસ્તો',
   },
@@ -81,6 +81,7 @@ export const trip: typeof en.trip = {
   },
   gap: {
     shortfall: '{{distance}} ખૂટે છે',
+    atReserve: 'પહેલાં ગેસ ભરાવો',
     range: '{{fromKm}} થી {{toKm}} કિમી વચ્ચે પહોંચાય એવો પંપ નથી',
   },
   truncated: { title: 'વધુ સ્ટોપ જોઈશે', detail: 'સ્ટોપ {{order}} પર પહોંચીને ફરી ગોઠવો' },
@@ -92,6 +93,8 @@ export const trip: typeof en.trip = {
   notices: {
     infeasible: 'આ મુસાફરીનો પ્લાન બેસતો નથી. લાલ બતાવેલા ભાગમાં {{distance}} જેટલો ગેસ ખૂટે છે.',
     atReserve: 'ગેસ રિઝર્વ સુધી આવી ગયો છે. નીકળતાં પહેલાં ભરાવી લો.',
+    unreliableStops_one: 'સ્ટોપ {{orders}} કદાચ બંધ હશે કે ત્યાં ગેસ નહીં હોય.',
+    unreliableStops_other: 'સ્ટોપ {{orders}} કદાચ બંધ હશે કે ત્યાં ગેસ નહીં હોય.',
     truncated:
       'આ મુસાફરીમાં {{order}} થી વધુ સ્ટોપ જોઈશે. Google Maps સ્ટોપ {{order}} સુધી લઈ જશે; ત્યાંથી ફરી ગોઠવજો.',
     lowOnArrival: 'પહોંચ્યા પછી નજીકના પંપ સુધી જવા જેટલો ગેસ કદાચ નહીં બચે.',

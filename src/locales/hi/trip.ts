@@ -5,7 +5,7 @@ export const trip: typeof en.trip = {
   myLocation: 'मेरी लोकेशन',
   form: {
     title: 'सफ़र प्लान करें',
-    introduction: 'हम आपके रास्ते के CNG स्टॉप और वहाँ का इंतज़ार बताएँगे।',
+    introduction: 'निकलने से पहले जानें कि गैस कहाँ भरवानी है।',
     origin: { label: 'कहाँ से', placeholder: 'कहाँ से निकलेंगे?' },
     destination: { label: 'कहाँ तक', placeholder: 'कहाँ जाना है?' },
     swap: 'दोनों जगह आपस में बदलें',
@@ -68,7 +68,7 @@ export const trip: typeof en.trip = {
     arrival: '{{distance}} पर · {{fillPct}}% गैस बचेगी',
     detour: 'रास्ते से {{distance}} दूर',
     typicalWait: 'पहुँचने पर आम तौर पर {{wait}}',
-    backup: 'दूसरा पंप: {{name}}, {{distance}} पर',
+    backup: 'दूसरा पंप: {{distance}} पर {{name}}',
     noBackup: 'पहुँच में दूसरा पंप नहीं है',
     directions: '{{name}} का रास्ता',
   },
@@ -81,6 +81,7 @@ export const trip: typeof en.trip = {
   },
   gap: {
     shortfall: '{{distance}} की कमी',
+    atReserve: 'पहले गैस भरवाएँ',
     range: '{{fromKm}} से {{toKm}} किमी के बीच पहुँच में कोई पंप नहीं',
   },
   truncated: { title: 'और स्टॉप लगेंगे', detail: 'स्टॉप {{order}} पर पहुँचकर फिर प्लान करें' },
@@ -92,6 +93,8 @@ export const trip: typeof en.trip = {
   notices: {
     infeasible: 'इस सफ़र का प्लान नहीं बनता। लाल हिस्से में {{distance}} की गैस कम पड़ती है।',
     atReserve: 'गैस रिज़र्व तक आ गई है। निकलने से पहले भरवा लें।',
+    unreliableStops_one: 'स्टॉप {{orders}} शायद बंद हो या वहाँ गैस न हो।',
+    unreliableStops_other: 'स्टॉप {{orders}} शायद बंद हों या वहाँ गैस न हो।',
     truncated:
       'इस सफ़र में {{order}} से ज़्यादा स्टॉप लगेंगे। Google Maps स्टॉप {{order}} तक ले जाएगा; वहाँ से फिर प्लान करें।',
     lowOnArrival: 'पहुँचने के बाद पास के पंप तक जाने लायक गैस शायद न बचे।',

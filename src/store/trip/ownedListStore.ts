@@ -27,6 +27,7 @@ interface ListData<Document> {
   documents: readonly Document[] | null;
   /** False after a launch or a failed request, when `documents` may differ from the server's. */
   isSynced: boolean;
+  isRefreshing: boolean;
   refreshError: unknown;
 }
 
@@ -41,7 +42,7 @@ export interface OwnedListState<Fields, Document> extends ListData<Document> {
 
 export type OwnedListStore<Fields, Document> = PersistedStore<OwnedListState<Fields, Document>>;
 
-const INITIAL_DATA = { documents: null, isSynced: false, refreshError: null };
+const INITIAL_DATA = { documents: null, isSynced: false, isRefreshing: false, refreshError: null };
 
 /** An offline copy of the signed-in driver's documents in one collection. */
 export function createOwnedListStore<Fields, Document extends { id: string }>(
@@ -63,15 +64,15 @@ export function createOwnedListStore<Fields, Document extends { id: string }>(
       ownerId: null,
 
       async refreshDocuments() {
-        const { ownerId } = get();
-        if (ownerId === null) return;
-        set({ refreshError: null });
+        const { ownerId, isRefreshing } = get();
+        if (ownerId === null || isRefreshing) return;
+        set({ isRefreshing: true, refreshError: null });
         try {
           await updateDocuments(() => collection.listDocuments(ownerId));
-          setIfOwner(ownerId, { isSynced: true, refreshError: null });
+          setIfOwner(ownerId, { isSynced: true, isRefreshing: false });
         } catch (refreshError) {
           logError(`Refreshing "${name}"`, refreshError);
-          setIfOwner(ownerId, { refreshError });
+          setIfOwner(ownerId, { refreshError, isRefreshing: false });
         }
       },
 

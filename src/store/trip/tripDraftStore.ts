@@ -6,6 +6,7 @@ import type { PersistedStore } from '@/store/persistedStore';
 import type { SessionStore } from '@/store/sessionStore';
 import { coordinatesSchema } from '@domain/geo/coordinates';
 import type { Destination } from '@domain/trips/callables';
+import type { TripInput } from '@domain/trips/plannedTrip';
 import { vehicleFieldsSchema } from '@domain/trips/vehicle';
 import type { VehicleFields } from '@domain/trips/vehicle';
 import { PRESET_IDS } from '@domain/trips/vehiclePresets';
@@ -44,6 +45,8 @@ interface TripDraft extends z.infer<typeof schema> {
 interface TripDraftState extends TripDraft {
   setEndpoint(field: EndpointField, endpoint: Endpoint): void;
   swapEndpoints(): void;
+  /** Fills the form from a plan, which may have been saved or replanned. */
+  loadInput(input: TripInput): void;
   setStartFillPct(startFillPct: number): void;
   selectVehicle(vehicleChoice: VehicleChoice): void;
   setUnsavedVehicle(vehicle: VehicleFields): void;
@@ -71,6 +74,12 @@ export function createTripDraftStore({ storage }: Services, session: SessionStor
         set({ [field]: endpoint, recentDestinations });
       },
       swapEndpoints: () => set({ origin: get().destination, destination: get().origin }),
+      loadInput: ({ origin: { name, lat, lng }, destination, startFillPct }) =>
+        set({
+          origin: name === null ? 'current_location' : { name, lat, lng, nearestTown: null },
+          destination: { ...destination, nearestTown: null },
+          startFillPct,
+        }),
       setStartFillPct: (startFillPct) => set({ startFillPct }),
       selectVehicle: (vehicleChoice) => set({ vehicleChoice }),
       setUnsavedVehicle: (vehicle) =>

@@ -92,6 +92,14 @@ describe('saved lists', () => {
     expect(getTripIds(runtime.stores)).toEqual([]);
   });
 
+  it('does not queue a second refresh behind a slow one', async () => {
+    const runtime = await startRuntime({ userId: 'driver-1' });
+    const answerRefresh = await startSlowRefresh(runtime);
+    void runtime.stores.savedTrips.getState().refreshDocuments();
+    await answerRefresh([]);
+    expect(runtime.services.backend.trips.listDocuments).toHaveBeenCalledTimes(1);
+  });
+
   it('marks the list as unsynced after a save times out', async () => {
     const { services, stores } = await startWithTrips();
     services.backend.trips.saveDocument.mockRejectedValueOnce(

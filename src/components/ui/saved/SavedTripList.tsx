@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, EmptyState } from '@/components/ui/primitives';
-import { formatPlanSummary, formatShortfall, formatTripTitle } from '@/components/ui/trip/tripText';
+import { formatGap, formatPlanSummary, formatTripTitle } from '@/components/ui/trip/tripText';
 import { useAppStore, useStores } from '@/hooks/useRuntime';
 import { formatDate, joinParts } from '@/utils/format';
 import { findClosedStop } from '@domain/trips/handOff';
@@ -49,6 +49,9 @@ function TripBadge({ trip }: { trip: SavedTrip }): ReactNode {
   const { t } = useTranslation();
   const closedStop = useAppStore('stations', (state) => findClosedStop(trip, state.stationsById));
   if (closedStop) return <Badge tone="error" icon="alert" label={t('saved.trips.stopClosed')} />;
-  if (trip.gap) return <Badge tone="error" icon="alert" label={formatShortfall(t, trip.gap)} />;
+  if (trip.gap) {
+    const label = formatGap(t, trip.gap, trip.vehicle, trip.startFillPct);
+    return <Badge tone="error" icon="alert" label={label} />;
+  }
   return <Badge label={t('saved.trips.savedOn', { date: formatDate(trip.createdAt) })} />;
 }

@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge, Column, MapPanelScreen, Text } from '@/components/ui/primitives';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useRouteMap } from '@/hooks/trip/useRouteMap';
 import { useStores } from '@/hooks/useRuntime';
 import { useWaitPolling } from '@/hooks/useWaitPolling';
@@ -11,7 +13,7 @@ import { joinParts } from '@/utils/format';
 import type { PlannedTrip, TripInput } from '@domain/trips/plannedTrip';
 
 import { SharePlanButton } from './SharePlanButton';
-import { formatPlanSummary, formatShortfall, formatTripTitle } from './tripText';
+import { formatGap, formatPlanSummary, formatTripTitle } from './tripText';
 
 interface PlanLayoutProps {
   input: TripInput;
@@ -27,6 +29,7 @@ export function PlanLayout({ input, trip, footer, children }: PlanLayoutProps): 
   const stores = useStores();
   const plan = trip?.plan;
   const map = useRouteMap(input, plan);
+  const buttonRowBottom = useSafeAreaInsets().top + SPACING.sm + MIN_TOUCH_SIZE;
   const bounds = map.initialBounds;
   useWaitPolling(plan ? bounds : null);
   useEffect(() => {
@@ -36,8 +39,8 @@ export function PlanLayout({ input, trip, footer, children }: PlanLayoutProps): 
 
   return (
     <MapPanelScreen
-      map={map}
-      mapHeightRatio={0.25}
+      map={{ ...map, padding: { top: buttonRowBottom, bottom: RADIUS.xl } }}
+      mapHeightRatio={0.27}
       actions={trip && <MapActions trip={trip} />}
       footer={footer}
       onRefresh={() => refreshWaits(stores, bounds)}
@@ -61,5 +64,11 @@ function MapActions({ trip }: { trip: PlannedTrip }): ReactNode {
   const { t } = useTranslation();
   const { gap } = trip.plan;
   if (!gap) return <SharePlanButton trip={trip} />;
-  return <Badge tone="error" icon="alert" label={formatShortfall(t, gap)} />;
+  return (
+    <Badge
+      tone="error"
+      icon="alert"
+      label={formatGap(t, gap, trip.vehicle, trip.input.startFillPct)}
+    />
+  );
 }

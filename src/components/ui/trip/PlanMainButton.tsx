@@ -19,11 +19,17 @@ export function PlanMainButton({ trip, onReplan }: PlanMainButtonProps): ReactNo
   const navigation = useNavigation();
   const { openDirections } = useLinks();
   const handOff = useHandOff(trip);
+  const loadInput = useAppStore('tripDraft', (state) => state.loadInput);
   const { nearestToOrigin } = trip.plan;
   const nearestStation = useAppStore(
     'stations',
     (state) => nearestToOrigin && state.stationsById.get(nearestToOrigin.stationId),
   );
+
+  function changeTrip(): void {
+    loadInput(trip.input);
+    navigation.navigate('Tabs', { screen: 'Trip' }, { pop: true });
+  }
 
   if (nearestStation && nearestStation.status !== 'closed') {
     return (
@@ -35,8 +41,7 @@ export function PlanMainButton({ trip, onReplan }: PlanMainButtonProps): ReactNo
     );
   }
   if (handOff.status === 'infeasible') {
-    const openTripTab = (): void => navigation.navigate('Tabs', { screen: 'Trip' }, { pop: true });
-    return <Button icon="pencil-outline" label={t('trip.plan.changeTrip')} onPress={openTripTab} />;
+    return <Button icon="pencil-outline" label={t('trip.plan.changeTrip')} onPress={changeTrip} />;
   }
   if (handOff.status === 'stop_closed') {
     return <Button icon="refresh" label={t('trip.replan.fromStart')} onPress={onReplan} />;

@@ -2,15 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/primitives';
+import { useStopWarnings } from '@/hooks/trip/useStopWarnings';
 import { formatDistance } from '@/utils/format';
 import type { PlannedTrip } from '@domain/trips/plannedTrip';
-import { getUsableRangeKm } from '@domain/trips/vehicle';
+import { mayPreventFilling } from '@domain/trips/stopWarnings';
+import { isAtReserve } from '@domain/trips/vehicle';
 
 /** What the driver must know about the plan as a whole, most serious first. */
 export function PlanNotices({ trip: { input, vehicle, plan } }: { trip: PlannedTrip }): ReactNode {
   const { t } = useTranslation();
   const { gap, arrival, stops } = plan;
-  const isAtReserve = getUsableRangeKm(vehicle, input.startFillPct) === 0;
+  const listWarnings = useStopWarnings();
+  const unreliableStops = stops.filter((stop) => listWarnings(stop).some(mayPreventFilling));
   return (
     <>
       {gap && (
@@ -18,10 +21,20 @@ export function PlanNotices({ trip: { input, vehicle, plan } }: { trip: PlannedT
           tone="error"
           icon="alert"
           message={
-            isAtReserve
+            isAtReserve(vehicle, input.startFillPct)
               ? t('trip.notices.atReserve')
               : t('trip.notices.infeasible', { distance: formatDistance(t, gap.shortfallKm) })
           }
+        />
+      )}
+      {unreliableStops.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="gas-station-off"
+          message={t('trip.notices.unreliableStops', {
+            count: unreliableStops.length,
+            orders: unreliableStops.map(({ order }) => order).join(', '),
+          })}
         />
       )}
       {!gap && plan.isTruncated && (

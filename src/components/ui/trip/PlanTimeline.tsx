@@ -9,9 +9,9 @@ import type { PlannedTrip } from '@domain/trips/plannedTrip';
 
 import { StopItem } from './StopItem';
 import { TimelineDetail, TimelineItem } from './TimelineItem';
-import { formatShortfall } from './tripText';
+import { formatGap } from './tripText';
 
-export function PlanTimeline({ trip: { input, plan } }: { trip: PlannedTrip }): ReactNode {
+export function PlanTimeline({ trip: { input, vehicle, plan } }: { trip: PlannedTrip }): ReactNode {
   const { t } = useTranslation();
   return (
     <Column>
@@ -28,7 +28,9 @@ export function PlanTimeline({ trip: { input, plan } }: { trip: PlannedTrip }): 
           <TimelineDetail text={t('trip.truncated.detail', { order: plan.stops.length })} />
         </TimelineItem>
       )}
-      {plan.gap && <GapItem gap={plan.gap} />}
+      {plan.gap && (
+        <GapItem gap={plan.gap} title={formatGap(t, plan.gap, vehicle, input.startFillPct)} />
+      )}
       <TimelineItem kind="endpoint" symbol="flag-checkered" isLast>
         <Text variant="subheading">{input.destination.name}</Text>
         {plan.arrival && <TimelineDetail text={formatArrival(t, plan.arrival)} />}
@@ -40,13 +42,13 @@ export function PlanTimeline({ trip: { input, plan } }: { trip: PlannedTrip }): 
   );
 }
 
-function GapItem({ gap }: { gap: RouteGap }): ReactNode {
+function GapItem({ gap, title }: { gap: RouteGap; title: string }): ReactNode {
   const { t } = useTranslation();
   const range = { fromKm: Math.round(gap.fromKm), toKm: Math.round(gap.toKm) };
   return (
     <TimelineItem kind="gap" symbol="gas-station-off">
       <Text variant="subheading" color="errorText">
-        {formatShortfall(t, gap)}
+        {title}
       </Text>
       {range.toKm > range.fromKm && <TimelineDetail text={t('trip.gap.range', range)} />}
     </TimelineItem>

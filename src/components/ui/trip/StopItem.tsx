@@ -85,6 +85,7 @@ function WaitDetails({ stop }: { stop: PlannedStop }): ReactNode {
 function BackupDetail({ stationId, kmFromStart }: NonNullable<PlannedStop['backup']>): ReactNode {
   const { t } = useTranslation();
   const name = useStationName(stationId);
-  const distance = formatDistance(t, kmFromStart);
+  // This line often wraps; a no-break space keeps the number with its unit.
+  const distance = formatDistance(t, kmFromStart).replace(' ', '\u00a0');
   return <TimelineDetail text={t('trip.stop.backup', { name, distance })} />;
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,11 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Badge, Row, type IconName } from '@/components/ui/primitives';
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import { useStores } from '@/hooks/useRuntime';
-import { useEstimate, useStation } from '@/hooks/useStation';
-import { MINUTE_MS } from '@domain/time';
+import { useStopWarnings } from '@/hooks/trip/useStopWarnings';
+import { useStation } from '@/hooks/useStation';
 import type { PlannedStop, StopWarning } from '@domain/trips/plan';
-import { getStopWarnings } from '@domain/trips/stopWarnings';
 
 const BADGE_STYLES: Record<StopWarning, { tone: Tone; icon: IconName }> = {
   reported_unavailable: { tone: 'error', icon: 'alert' },
@@ -20,16 +17,11 @@ const BADGE_STYLES: Record<StopWarning, { tone: Tone; icon: IconName }> = {
   unverified: { tone: 'neutral', icon: 'help-circle-outline' },
 };
 
-/** The plan's warnings about a stop, and those that follow from newer reports and station data. */
 export function StopWarnings({ stop }: { stop: PlannedStop }): ReactNode {
   const { t } = useTranslation();
-  const station = useStation(stop.stationId);
-  const estimate = useEstimate(stop.stationId);
-  const [departureTime] = useState(useStores().clock.getState().now);
-  const arrivalTime = departureTime + stop.driveMinutes * MINUTE_MS;
-  const currentWarnings = station ? getStopWarnings(station, estimate, arrivalTime) : [];
-  const warnings = [...new Set([...stop.warnings, ...currentWarnings])];
-  const isClosed = station?.status === 'closed';
+  const listWarnings = useStopWarnings();
+  const isClosed = useStation(stop.stationId)?.status === 'closed';
+  const warnings = isClosed ? [] : listWarnings(stop);
   if (warnings.length === 0 && !isClosed) return null;
   return (
     <Row gap="xs" wrap style={styles.badges}>

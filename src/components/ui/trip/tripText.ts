@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { formatDistance, joinParts } from '@/utils/format';
 import type { RouteGap, TripPlan } from '@domain/trips/plan';
-import type { VehicleSpec } from '@domain/trips/vehicle';
+import { isAtReserve, type VehicleSpec } from '@domain/trips/vehicle';
 
 export function formatTripTitle(t: TFunction, origin: string | null, destination: string): string {
   if (origin === null) return t('trip.plan.titleWithoutOrigin', { destination });
@@ -21,8 +21,14 @@ export function formatPlanSummary(t: TFunction, plan: TripPlan): string {
   );
 }
 
-/** "20 km short". */
-export function formatShortfall(t: TFunction, gap: RouteGap): string {
+/** "20 km short". A start at the reserve has no usable range to compare the gap with. */
+export function formatGap(
+  t: TFunction,
+  gap: RouteGap,
+  vehicle: VehicleSpec,
+  startFillPct: number,
+): string {
+  if (isAtReserve(vehicle, startFillPct)) return t('trip.gap.atReserve');
   return t('trip.gap.shortfall', { distance: formatDistance(t, gap.shortfallKm) });
 }
 

@@ -55,6 +55,16 @@ describe('stops', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('names above the list only the stops where filling may fail', async () => {
+    const stops = [
+      buildStop(60, { warnings: ['closed_on_arrival'] }),
+      buildStop(80, { warnings: ['low_pressure', 'unverified'] }),
+      buildStop(250, { warnings: ['reported_unavailable'] }),
+    ];
+    await renderPlan({ plan: buildPlan({ stops }) });
+    expect(screen.getByText('Stops 1, 3 may be closed or out of gas.')).toBeOnTheScreen();
+  });
+
   it('opens station detail from a stop’s row', async () => {
     await renderPlan();
     await pressControl(/^Pump 80/);
@@ -108,10 +118,11 @@ describe('outcomes', () => {
     },
   );
 
-  it('returns from an infeasible plan to the trip form', async () => {
+  it('opens the trip form with the endpoints of an infeasible plan', async () => {
     await renderPlan({ plan: buildInfeasiblePlan() });
     await pressControl('Change trip');
-    expect(queryButton('Plan stops')).toBeOnTheScreen();
+    expect(queryButton('From: Surat')).toBeOnTheScreen();
+    expect(queryButton('To: Dwarka')).toBeOnTheScreen();
   });
 
   it('sends a driver at the reserve to the nearest pump', async () => {

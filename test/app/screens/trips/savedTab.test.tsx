@@ -232,6 +232,13 @@ describe('favourites', () => {
     expect(screen.getByText('No favourite pumps yet')).toBeOnTheScreen();
   });
 
+  it('labels a favourite pump that has closed down', async () => {
+    const stations = [buildRouteStation(80, { status: 'closed' })];
+    const { stores } = await renderSection('Favourites', { stations });
+    await actAndFlush(() => stores.favorites.getState().toggleFavorite('km-80'));
+    expect(screen.getByText('Closed down')).toBeOnTheScreen();
+  });
+
   it('lists a guest’s favourite pump with its wait', async () => {
     const estimates = [buildEstimate({ stationId: 'km-250', minutes: 5 })];
     const { stores } = await renderSection('Favourites', { userId: null, estimates });

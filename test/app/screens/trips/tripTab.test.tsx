@@ -109,6 +109,22 @@ describe('planning', () => {
       expect(screen.getByText(/Your location is not available/)).toBeOnTheScreen();
     });
 
+    it('opens the origin search on a second attempt without a location', async () => {
+      await renderCompleteForm(LOCATION_DENIED);
+      await pressControl('Plan stops');
+      await pressControl('Plan stops');
+      expect(screen.getByPlaceholderText('Where do you start?')).toBeOnTheScreen();
+    });
+
+    it('removes the location banner once the permission is granted in the settings', async () => {
+      const { services } = await renderCompleteForm(LOCATION_DENIED);
+      await pressControl('Plan stops');
+      await actAndFlush(() => services.appVisibility.setValue(false));
+      services.location.permission = 'granted';
+      await actAndFlush(() => services.appVisibility.setValue(true));
+      expect(screen.queryByText(/Your location is not available/)).toBeNull();
+    });
+
     it('plans from a searched origin when the permission is denied', async () => {
       await renderCompleteForm(LOCATION_DENIED);
       await selectOrigin('Surat');
