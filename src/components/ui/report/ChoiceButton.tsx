@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { Figure, Text, Touchable } from '@/components/ui/primitives';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useTheme';
 
 interface ChoiceButtonProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  /** Shows `label` as a large figure. */
-  isNumeric?: boolean;
+  /** `figure` and `pill` are for a `label` that is a number. */
+  variant?: 'text' | 'figure' | 'pill';
   accessibilityLabel?: string;
 }
 
@@ -18,7 +18,7 @@ export function ChoiceButton({
   label,
   isSelected,
   onPress,
-  isNumeric = false,
+  variant = 'text',
   accessibilityLabel = label,
 }: ChoiceButtonProps): ReactNode {
   const styles = useStyles();
@@ -29,14 +29,14 @@ export function ChoiceButton({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.choice, isSelected && styles.selected]}
+      style={[styles.choice, variant === 'pill' && styles.pill, isSelected && styles.selected]}
     >
-      {isNumeric ? (
-        <Figure value={label} size={20} color={color} />
-      ) : (
+      {variant === 'text' ? (
         <Text variant="subheading" align="center" color={color}>
           {label}
         </Text>
+      ) : (
+        <Figure value={label} size={variant === 'pill' ? 16 : 20} color={color} />
       )}
     </Touchable>
   );
@@ -54,5 +54,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.fill,
   },
+  pill: { minHeight: MIN_TOUCH_SIZE, borderColor: colors.fill, borderRadius: RADIUS.pill },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

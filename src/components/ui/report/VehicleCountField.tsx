@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Column, Figure, Row, Text } from '@/components/ui/primitives';
+import { Column, Figure, Row, Text } from '@/components/ui/primitives';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { ReportFormControl } from '@/hooks/report/useReportForm';
 import { createStyleHook } from '@/hooks/useTheme';
 import { MAX_VEHICLE_COUNT } from '@domain/reports/report';
 
+import { ChoiceButton } from './ChoiceButton';
 import { FieldGroup } from './FieldGroup';
 import { StepButton } from './StepButton';
 
@@ -58,14 +59,14 @@ export function VehicleCountField({ control }: { control: ReportFormControl }): 
       </Row>
       <Row gap="sm">
         {QUICK_COUNTS.map((quickCount) => (
-          <Column key={quickCount} fill>
-            <Chip
-              role="radio"
-              label={String(quickCount)}
-              isSelected={count === quickCount}
-              onPress={() => onChange(quickCount)}
-            />
-          </Column>
+          <ChoiceButton
+            key={quickCount}
+            variant="pill"
+            label={String(quickCount)}
+            accessibilityLabel={t('common.units.vehicles', { count: quickCount })}
+            isSelected={count === quickCount}
+            onPress={() => onChange(quickCount)}
+          />
         ))}
       </Row>
     </FieldGroup>

@@ -45,7 +45,7 @@ export function WaitField({ control, config }: Pick<ReportForm, 'control' | 'con
           {presets.map((minutes) => (
             <ChoiceButton
               key={minutes}
-              isNumeric
+              variant="figure"
               label={formatWaitValue(minutes)}
               accessibilityLabel={formatWait(t, minutes)}
               isSelected={field.value === minutes}
