@@ -2,11 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SignInScreen } from '@/app/account/SignInScreen';
 import { SECOND_MS } from '@domain/time';
-import { actAndFlush, pressControl } from '@test/app/support/renderApp';
+import { actAndFlush, pressControl, renderApp } from '@test/app/support/renderApp';
 
 import {
   advanceMinutes,
   buildPastReport,
+  createScenario,
   getPosition,
   NO_GAS_REPORTS,
   renderDetail,
@@ -244,4 +245,28 @@ it.each([
   await renderSheet(options);
   expect(screen.getByText(title)).toBeOnTheScreen();
   expect(screen.queryByText('Send report')).toBeNull();
+});
+
+describe('taps from opening the app at a pump', () => {
+  async function getReportAfterTaps(taps, reports) {
+    const scenario = createScenario({ reports });
+    await renderApp(scenario);
+    for (const [name, role] of taps) await pressControl(name, role);
+    return scenario.server.reports.find(({ userId }) => userId === 'driver-1');
+  }
+
+  it('sends a confirmation in two taps', async () => {
+    const taps = [['Still 15 min?'], ['Send report']];
+    const report = await getReportAfterTaps(taps, [buildPastReport(4)]);
+    expect(report).toMatchObject({ waitMinutes: 15, vehicleCount: 6 });
+  });
+
+  it.each([
+    ['Report wait', []],
+    ['Still 15 min?', [buildPastReport(4)]],
+  ])('sends a new report in four taps, starting with "%s"', async (firstTap, reports) => {
+    const taps = [[firstTap], ['30 min', 'radio'], ['20 vehicles', 'radio'], ['Send report']];
+    const report = await getReportAfterTaps(taps, reports);
+    expect(report).toMatchObject({ waitMinutes: 30, vehicleCount: 20 });
+  });
 });
