@@ -74,15 +74,14 @@ export function useReportForm(station: Station, isConfirmation: boolean): Report
 }
 
 function readFormConfig(
-  { clock, estimates, queueTimer }: Stores,
+  { estimates, queueTimer }: Stores,
   stationId: string,
   isConfirmation: boolean,
 ): ReportFormConfig {
   const { timer } = queueTimer.getState();
-  const { now } = clock.getState();
   return getReportFormConfig({
     estimate: estimates.getState().estimatesByStationId[stationId],
     isConfirmation,
-    timerMinutes: timer?.stationId === stationId ? getElapsedMinutes(timer, now) : 0,
+    timerMinutes: timer?.stationId === stationId ? getElapsedMinutes(timer, Date.now()) : 0,
   });
 }

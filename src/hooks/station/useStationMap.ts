@@ -7,11 +7,12 @@ import { getStationMarkerImage } from '@/lib/map/markerImage';
 import { joinParts } from '@/utils/format';
 import { formatWaitSummary } from '@/utils/formatWaitSummary';
 import type { WaitEstimate } from '@domain/estimates/estimate';
-import { getBoundsAround } from '@domain/geo/bounds';
+import { getBoundsAround, type Bounds } from '@domain/geo/bounds';
+import type { Coordinates } from '@domain/geo/coordinates';
 import { getLocalizedName } from '@domain/language';
 import type { Station } from '@domain/stations/station';
 
-const MAP_RADIUS_KM = 0.3;
+const MAP_RADIUS_KM = 0.4;
 
 /** The props of a fixed map that shows the pin of `station`. */
 export function useStationMap(
@@ -25,10 +26,16 @@ export function useStationMap(
   const { id, lat, lng } = station;
   return useMemo(
     () => ({
-      initialBounds: getBoundsAround({ lat, lng }, MAP_RADIUS_KM),
+      initialBounds: getMapBounds({ lat, lng }),
       markers: [{ id, lat, lng, image, accessibilityLabel }],
       isInteractive: false,
     }),
     [id, lat, lng, image, accessibilityLabel],
   );
+}
+
+/** A pin rises above its point, so `point` sits a quarter of the way up the map. */
+function getMapBounds(point: Coordinates): Bounds {
+  const bounds = getBoundsAround(point, MAP_RADIUS_KM);
+  return { ...bounds, south: point.lat - (bounds.north - point.lat) / 3 };
 }

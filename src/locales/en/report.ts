@@ -24,7 +24,7 @@ export const report = {
     timerLabel: 'Wait in minutes, filled in by your timer',
     required: 'Choose the wait in minutes.',
     prefill: {
-      estimate: 'Yes, still {{wait}}',
+      estimate: '{{wait}}, as estimated',
       timer: 'I waited {{wait}}',
     },
   },

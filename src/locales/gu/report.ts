@@ -26,7 +26,7 @@ export const report: typeof en.report = {
     timerLabel: 'રાહ, મિનિટમાં (તમારા ટાઇમર પરથી)',
     required: 'કેટલી મિનિટની રાહ છે તે પસંદ કરો.',
     prefill: {
-      estimate: 'હા, હજી {{wait}}',
+      estimate: '{{wait}}, અંદાજ મુજબ',
       timer: 'મેં {{wait}} રાહ જોઈ',
     },
   },

@@ -26,7 +26,7 @@ export const report: typeof en.report = {
     timerLabel: 'इंतज़ार, मिनट में (आपके टाइमर से)',
     required: 'कितने मिनट का इंतज़ार है, चुनें।',
     prefill: {
-      estimate: 'हाँ, अब भी {{wait}}',
+      estimate: '{{wait}}, अनुमान के मुताबिक',
       timer: 'मैंने {{wait}} इंतज़ार किया',
     },
   },

@@ -18,23 +18,23 @@ export type QueueTimerStore = PersistedStore<QueueTimerState>;
 /** Measures the driver's own wait. It holds a station id and a start time, and no position. */
 export function createQueueTimerStore(
   { storage }: Services,
-  { clock }: CoreStores,
+  { clock, session }: CoreStores,
 ): QueueTimerStore {
   const store = createPersistedStore<QueueTimerState>(
     { storage, name: 'queueTimer', version: 1, schema },
     (set) => ({
       timer: null,
-      startTimer(stationId) {
-        clock.getState().updateNow();
-        set({ timer: { stationId, startedAt: clock.getState().now } });
-      },
+      startTimer: (stationId) => set({ timer: { stationId, startedAt: Date.now() } }),
       clearTimer: () => set({ timer: null }),
     }),
   );
 
-  clock.subscribe(({ now }) => {
+  clock.subscribe(() => {
     const { timer, clearTimer } = store.getState();
-    if (timer && isTimerExpired(timer, now)) clearTimer();
+    if (timer && isTimerExpired(timer, Date.now())) clearTimer();
+  });
+  session.subscribe(({ deletedUserId }, previous) => {
+    if (deletedUserId !== previous.deletedUserId) store.getState().clearTimer();
   });
   return store;
 }

@@ -23,6 +23,8 @@ const schema = z.object({
 
 interface ReportQueueState extends z.infer<typeof schema> {
   isSending: boolean;
+  /** The latest report that was accepted or queued since launch. */
+  latestSubmission: { stationId: string; userId: string; createdAt: number } | null;
   addReport(report: QueuedReport): void;
   /** Replaces a report with its result in one write, so that a killed app keeps one of the two. */
   settleReport(result: ReportResult): void;
@@ -48,6 +50,7 @@ export function createReportQueueStore(
       reports: [],
       results: [],
       isSending: false,
+      latestSubmission: null,
       addReport: (report) => set(({ reports }) => ({ reports: [...reports, report] })),
       settleReport: (result) =>
         set(({ reports, results }) => ({

@@ -11,7 +11,7 @@ import type { Station } from '@domain/stations/station';
  * A result also stays in `reportQueue` until it is dismissed, in case the sheet has closed by then.
  */
 export async function submitReport(
-  { location, queueTimer, reportQueue, session }: Stores,
+  { clock, location, queueTimer, reportQueue, session }: Stores,
   station: Station,
   content: ReportContent,
 ): Promise<ReportResult | null> {
@@ -38,7 +38,10 @@ export async function submitReport(
 
   await sendQueuedReports();
   const result = reportQueue.getState().results.find(({ reportId }) => reportId === ids.reportId);
+  if (result?.failure) return result;
+
+  reportQueue.setState({ latestSubmission: { ...ids, createdAt: clock.getState().now } });
   const { timer, clearTimer } = queueTimer.getState();
-  if (!result?.failure && timer?.stationId === station.id) clearTimer();
+  if (timer?.stationId === station.id) clearTimer();
   return result ?? null;
 }

@@ -1,9 +1,11 @@
 import { submitReport } from '@/store/report/submitReport';
+import { createRuntime } from '@/store/runtime';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { flushPromises, startRuntime } from '@test/app/support/startRuntime';
 import { buildStation } from '@test/builders/station';
 import { NOW } from '@test/builders/time';
 import { createFakeReportServer } from '@test/fakes/fakeReportServer';
+import { createFakeServices } from '@test/fakes/fakeServices';
 
 const STATIONS = [buildStation({ id: 'first' }), buildStation({ id: 'second' })];
 
@@ -160,6 +162,15 @@ describe('accounts', () => {
     const app = await startWithQueuedReport();
     app.services.backend.userId.setValue(userId);
     await reconnectApp(app);
+    expect(server.callables.submitReport).not.toHaveBeenCalled();
+  });
+
+  it('sends nothing on the stored session alone, before Auth has loaded', async () => {
+    const { storage } = (await startWithQueuedReport()).services;
+    const services = createFakeServices({ storage, callables: server.callables });
+    services.backend.account.subscribeToUserId = () => undefined;
+    await createRuntime(services).ready;
+    await flushPromises();
     expect(server.callables.submitReport).not.toHaveBeenCalled();
   });
 

@@ -16,7 +16,9 @@ export function QueueTimerBanner({ timer }: { timer: QueueTimer }): ReactNode {
   const stationName = useStationName(stationId);
   const openReportSheet = useOpenReportSheet();
   const clearTimer = useAppStore('queueTimer', (state) => state.clearTimer);
-  const elapsedMinutes = useAppStore('clock', ({ now }) => getElapsedMinutes(timer, now));
+  const elapsedMinutes = useAppStore('clock', ({ now, serverOffsetMs }) =>
+    getElapsedMinutes(timer, now - serverOffsetMs),
+  );
   return (
     <StatusBanner
       tone="primary"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/primitives';
+import { ListRow, Row } from '@/components/ui/primitives';
 import type { ReportForm } from '@/hooks/report/useReportForm';
 import { formatWait, formatWaitValue } from '@/utils/format';
 
@@ -30,15 +30,11 @@ export function WaitField({ control, config }: Pick<ReportForm, 'control' | 'con
       error={fieldState.invalid ? t('report.wait.required') : undefined}
     >
       {prefillSource && prefillMinutes !== null && !PRESET_ROWS.flat().includes(prefillMinutes) && (
-        <Row>
-          <ChoiceButton
-            label={t(`report.wait.prefill.${prefillSource}`, {
-              wait: formatWait(t, prefillMinutes),
-            })}
-            isSelected={field.value === prefillMinutes}
-            onPress={() => field.onChange(prefillMinutes)}
-          />
-        </Row>
+        <ListRow
+          title={t(`report.wait.prefill.${prefillSource}`, { wait: formatWait(t, prefillMinutes) })}
+          isSelected={field.value === prefillMinutes}
+          onPress={() => field.onChange(prefillMinutes)}
+        />
       )}
       {PRESET_ROWS.map((presets) => (
         <Row key={presets[0]} gap="sm">

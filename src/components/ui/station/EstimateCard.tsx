@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Column, Icon, Row, Text, type IconName } from '@/components/ui/primitives';
+import { Banner, Column, Icon, Row, Text, type IconName } from '@/components/ui/primitives';
 import { TONES, type ColorName } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { WAIT_TONES } from '@/constants/waitTones';
@@ -18,15 +18,21 @@ import { LiveEstimate } from './LiveEstimate';
 export function EstimateCard({ stationId }: { stationId: string }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const level = getWaitLevel(useEstimate(stationId));
+  const estimate = useEstimate(stationId);
+  const level = getWaitLevel(estimate);
+  // The warning comes first, so that "closed, 0 min" is not read as a pump without a queue.
+  const warning = level === 'no_gas' ? null : formatPumpWarning(t, estimate);
   const backgroundColor = colors[TONES[WAIT_TONES[level]].background];
   return (
-    <Column accessible gap="xs" style={[styles.card, { backgroundColor }]}>
-      <EstimateSummary stationId={stationId} />
-      <Text variant="caption" color={level === 'no_gas' ? 'onInverse' : 'textMuted'}>
-        {t('common.wait.disclaimer')}
-      </Text>
-    </Column>
+    <>
+      {warning !== null && <Banner tone="inverse" icon="alert" message={warning} />}
+      <Column accessible gap="xs" style={[styles.card, { backgroundColor }]}>
+        <EstimateSummary stationId={stationId} />
+        <Text variant="caption" color={level === 'no_gas' ? 'onInverse' : 'textMuted'}>
+          {t('common.wait.disclaimer')}
+        </Text>
+      </Column>
+    </>
   );
 }
 
@@ -53,13 +59,7 @@ function EstimateSummary({ stationId }: { stationId: string }): ReactNode {
         : t('station.typical.atThisHour', { wait: formatWait(t, typicalMinutes) });
     return <Notice icon="gas-station" title={t('common.wait.noRecentUpdate')} message={message} />;
   }
-  const warning = formatPumpWarning(t, estimate);
-  return (
-    <>
-      <LiveEstimate estimate={estimate} minutes={estimate.minutes} />
-      {warning !== null && <Badge tone="inverse" icon="alert" label={warning} />}
-    </>
-  );
+  return <LiveEstimate estimate={estimate} minutes={estimate.minutes} />;
 }
 
 interface NoticeProps {

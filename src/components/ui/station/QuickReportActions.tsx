@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ButtonRow, Chip } from '@/components/ui/primitives';
+import { useHasJustReported } from '@/hooks/report/useHasJustReported';
 import { useOpenReportSheet } from '@/hooks/report/useOpenReportSheet';
 import type { Proximity } from '@/hooks/station/useProximity';
 import { useAppStore } from '@/hooks/useRuntime';
@@ -20,6 +21,7 @@ export function QuickReportActions({ stationId, proximity }: QuickReportActionsP
   const { t } = useTranslation();
   const openReportSheet = useOpenReportSheet();
   const minutes = getConfirmableMinutes(useEstimate(stationId));
+  const hasJustReported = useHasJustReported(stationId);
   const hasTimer = useAppStore('queueTimer', ({ timer }) => timer?.stationId === stationId);
   const startTimer = useAppStore('queueTimer', (state) => state.startTimer);
   const { distanceM, isInReportRange } = proximity;
@@ -27,7 +29,7 @@ export function QuickReportActions({ stationId, proximity }: QuickReportActionsP
   if (hasTimer || distanceM === null || distanceM > MAX_QUEUE_DISTANCE_M) return null;
   return (
     <ButtonRow>
-      {isInReportRange && minutes !== null && (
+      {isInReportRange && !hasJustReported && minutes !== null && (
         <Chip
           icon="check"
           label={t('report.sheet.confirmTitle', { wait: formatWait(t, minutes) })}

@@ -133,6 +133,12 @@ describe('queue timer', () => {
     expect(queryTimer()).toBeNull();
   });
 
+  it('is erased with the account', async () => {
+    const { stores } = await joinQueue();
+    await actAndFlush(() => stores.session.setState({ deletedUserId: 'driver-1' }));
+    expect(queryTimer()).toBeNull();
+  });
+
   it('stores no position', async () => {
     const { services } = await joinQueue();
     const { state } = JSON.parse(await services.storage.getItem('vaaro/queueTimer'));

@@ -225,9 +225,18 @@ describe('confirmation', () => {
     expect(getRadio('15 min')).toBeChecked();
   });
 
+  it("is not offered for 20 min after the driver's own report", async () => {
+    await openConfirmation({ waitMinutes: 15 });
+    await pressControl('Send report');
+    await advanceMinutes(19);
+    expect(screen.queryByText('Still 15 min?')).toBeNull();
+    await advanceMinutes(1);
+    expect(screen.getByText('Still 15 min?')).toBeOnTheScreen();
+  });
+
   it('sends a 12 min estimate unrounded, in one tap', async () => {
     const { server } = await openConfirmation({ waitMinutes: 12 });
-    expect(getRadio('Yes, still 12 min')).toBeChecked();
+    expect(getRadio('12 min, as estimated')).toBeChecked();
     await pressControl('Send report');
     expect(server.reports.at(-1)).toMatchObject({
       userId: 'driver-1',
