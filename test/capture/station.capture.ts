@@ -64,7 +64,7 @@ test.beforeEach(async ({ page }) => {
 
 test('station detail', async ({ page }) => {
   await captureState(page, 'station-fresh');
-  await page.getByText(/^Typical wait/).evaluate((heading) => heading.scrollIntoView());
+  await page.getByText('Suggest correction').scrollIntoViewIfNeeded();
   await captureState(page, 'station-reports');
   await page.getByRole('heading', { name: STATION.name }).scrollIntoViewIfNeeded();
 
