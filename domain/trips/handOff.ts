@@ -6,14 +6,14 @@ import type { PlannedTrip } from './plannedTrip';
 
 type StationsById = ReadonlyMap<string, Station>;
 
-export interface TripDirections {
+interface TripDirections {
   origin: Coordinates;
   destination: Coordinates;
   waypoints: Coordinates[];
   avoidsMotorways: boolean;
 }
 
-/** The directions for a navigation app, or the reason why following them could strand the driver. */
+/** The directions for a navigation app, or the reason that they could strand the driver. */
 export type HandOff =
   | { status: 'ready'; directions: TripDirections; stations: Station[] }
   | { status: 'stop_closed'; station: Station }

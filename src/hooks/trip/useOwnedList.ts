@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useAppStore } from '@/hooks/useRuntime';
 import type { OwnedListState, OwnedListStore } from '@/store/trip/ownedListStore';
 
-/** The state of `store`. Unless it is synced, it is refreshed on focus, sign-in and reconnection. */
+/** The state of `store`, refreshed on focus, sign-in and reconnection unless it is synced. */
 export function useOwnedList<Fields, Document>(
   store: OwnedListStore<Fields, Document>,
 ): OwnedListState<Fields, Document> {

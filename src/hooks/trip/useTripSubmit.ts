@@ -54,7 +54,7 @@ export function useTripSubmit(hasVehicle: boolean): TripSubmit {
             : destination,
         ),
       onError() {
-        // The first failure shows a banner; another attempt with the banner showing opens the search.
+        // The first failure shows a banner; a repeated one opens the town search.
         if (isLocationUnavailable) navigation.navigate('EndpointSearch', { field: locationField });
       },
     });

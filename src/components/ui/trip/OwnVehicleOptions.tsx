@@ -18,7 +18,7 @@ export function OwnVehicleOptions(): ReactNode {
   const unsavedVehicle = useAppStore('tripDraft', (state) => state.unsavedVehicle);
   const isGuest = ownerId === null;
 
-  // A new vehicle is selected when it is saved, so its form takes the picker's position in the stack.
+  // A new vehicle is selected when it is saved, so its form replaces the picker.
   const openSavedVehicleForm = (): void =>
     navigation.dispatch(StackActions.replace('SavedVehicle', {}));
   const openUnsavedVehicleForm = (): void =>

@@ -12,7 +12,7 @@ import type { PlannedTrip } from '@domain/trips/plannedTrip';
 
 import { formatPlanSummary, formatTripTitle } from './tripText';
 
-/** Shares the stops and their Google Maps link. Renders nothing for a plan that is unsafe to follow. */
+/** Shares the stops and their Google Maps link. Renders nothing for an unsafe plan. */
 export function SharePlanButton({ trip }: { trip: PlannedTrip }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
