@@ -1,11 +1,8 @@
-/** Calls `compute` once for each distinct `key` object, and keeps the result while `key` is alive. */
-export function memoizeByReference<Key extends object, Result extends object>(
+import { memoize } from './memoize';
+
+/** Like `memoize`, but keeps a result only while its key object is alive. */
+export function memoizeByReference<Key extends object, Result>(
   compute: (key: Key) => Result,
 ): (key: Key) => Result {
-  const results = new WeakMap<Key, Result>();
-  return (key) => {
-    const result = results.get(key) ?? compute(key);
-    results.set(key, result);
-    return result;
-  };
+  return memoize(compute, new WeakMap<Key, Result>());
 }

@@ -3,9 +3,19 @@ import type { Coordinates } from '@domain/geo/coordinates';
 import { toPhoneticKey } from '@domain/phoneticKey';
 import type { Station } from '@domain/stations/station';
 
+import { memoize } from './memoize';
 import { memoizeByReference } from './memoizeByReference';
 
 const MAX_RESULT_COUNT = 20;
+
+/** The translated names sound like `name`, and transliterating them would slow the first search. */
+const SEARCHED_FIELDS = [
+  { key: 'name', isName: true, isPronounced: true },
+  { key: 'nameGu', isName: true, isPronounced: false },
+  { key: 'nameHi', isName: true, isPronounced: false },
+  { key: 'operator', isName: false, isPronounced: true },
+  { key: 'addressText', isName: false, isPronounced: true },
+] as const;
 
 /** Words that describe every station, whether or not its name contains them. */
 const GENERIC_WORDS = new Set(['cng', 'pump', 'station']);
@@ -25,28 +35,26 @@ const ENGLISH_SPELLINGS = new Map([
 /** A distinct word, with the stations that contain it in a name and in any field. */
 interface WordEntry {
   word: string;
-  phoneticKey: string;
+  phoneticKey?: string;
   stationsByScope: Record<Scope, Station[]>;
 }
 
 type Scope = 'name' | 'anyField';
 
 const getWordIndex = memoizeByReference((stations: readonly Station[]) => {
-  const entries = new Map<string, WordEntry>();
-  function addWords(words: string[], scope: Scope, station: Station): void {
-    for (const word of words) {
-      const entry = entries.get(word) ?? createWordEntry(word);
-      entry.stationsByScope[scope].push(station);
-      entries.set(word, entry);
+  const entriesByWord = new Map<string, WordEntry>();
+  const getEntry = memoize(createWordEntry, entriesByWord);
+  const getEntries = memoize((text?: string) => splitWords(text ?? '').map(getEntry));
+  for (const station of stations) {
+    for (const field of SEARCHED_FIELDS) {
+      for (const entry of getEntries(station[field.key])) {
+        if (field.isName) entry.stationsByScope.name.push(station);
+        entry.stationsByScope.anyField.push(station);
+        if (field.isPronounced) entry.phoneticKey ??= toWordKey(entry.word);
+      }
     }
   }
-  for (const station of stations) {
-    const nameWords = splitWords([station.name, station.nameGu, station.nameHi].join(' '));
-    const otherWords = splitWords([station.operator, station.addressText].join(' '));
-    addWords(nameWords, 'name', station);
-    addWords([...nameWords, ...otherWords], 'anyField', station);
-  }
-  return [...entries.values()];
+  return [...entriesByWord.values()];
 });
 
 /**
@@ -71,11 +79,12 @@ export function searchStations(
 }
 
 function createWordEntry(word: string): WordEntry {
-  return {
-    word,
-    phoneticKey: toPhoneticKey(respellLoanWord(word)),
-    stationsByScope: { name: [], anyField: [] },
-  };
+  return { word, stationsByScope: { name: [], anyField: [] } };
+}
+
+/** Drops each "a" after the first vowel, where spellings disagree: Gujarat, Gujrat. */
+function toWordKey(word: string): string {
+  return toPhoneticKey(respellLoanWord(word)).replace(/(?<=[aeiou].*)a/g, '');
 }
 
 function respellLoanWord(word: string): string {
@@ -93,10 +102,10 @@ function getSearchTerms(query: string): string[] {
 }
 
 function findWordEntries(stations: readonly Station[], term: string): WordEntry[] {
-  const termKey = toPhoneticKey(respellLoanWord(term));
+  const termKey = toWordKey(term);
   return getWordIndex(stations).filter(
     ({ word, phoneticKey }) =>
-      word.startsWith(term) || (termKey !== '' && phoneticKey.startsWith(termKey)),
+      word.startsWith(term) || (termKey !== '' && phoneticKey?.startsWith(termKey)),
   );
 }
 

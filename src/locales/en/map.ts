@@ -27,7 +27,6 @@ export const map = {
     reportFirst: 'Be the first to report the wait when you get there.',
     atPump: 'You are at this pump',
     confirm: 'Still {{wait}}?',
-    report: 'Report wait',
   },
   list: {
     sortLabel: 'Order of pumps',

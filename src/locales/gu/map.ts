@@ -29,7 +29,6 @@ export const map: typeof en.map = {
     reportFirst: 'ત્યાં પહોંચીને રાહનો પહેલો રિપોર્ટ તમે આપો.',
     atPump: 'તમે આ પંપ પર છો',
     confirm: 'હજી {{wait}} છે?',
-    report: 'રાહ જણાવો',
   },
   list: {
     sortLabel: 'પંપનો ક્રમ',

@@ -29,7 +29,6 @@ export const map: typeof en.map = {
     reportFirst: 'वहाँ पहुँचकर इंतज़ार की पहली रिपोर्ट आप दें।',
     atPump: 'आप इस पंप पर हैं',
     confirm: 'अब भी {{wait}}?',
-    report: 'इंतज़ार बताएँ',
   },
   list: {
     sortLabel: 'पंपों का क्रम',

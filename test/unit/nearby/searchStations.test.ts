@@ -24,6 +24,7 @@ test.each([
   ['petroleum shreeji', 'Shreeji Petroleum'],
   ['શ્રીજી સીએનજી પંપ', 'Shreeji Petroleum'],
   ['ગુજરાત ગેસ', 'Gujarat Gas'],
+  ['gujrat', 'Gujarat Gas'],
   ['kesar', 'Lake View'],
   ['cng', 'Navrangpura CNG'],
 ])('"%s" finds %s first', (query, expectedName) => {

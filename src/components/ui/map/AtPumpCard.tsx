@@ -1,44 +1,56 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/primitives';
+import { Button, Text } from '@/components/ui/primitives';
+import { useHasJustReported } from '@/hooks/report/useHasJustReported';
+import { useOpenReportSheet } from '@/hooks/report/useOpenReportSheet';
 import { useAppStore } from '@/hooks/useRuntime';
 import { useEstimate } from '@/hooks/useStation';
 import { formatWait } from '@/utils/format';
 import { getConfirmableMinutes } from '@domain/reports/reportForm';
 import type { Station } from '@domain/stations/station';
 
-import { MapCard, MapCardHeading } from './MapCard';
+import { CARD_FONT_SCALE_LIMIT, MapCard, MapCardHeading } from './MapCard';
 import { StationSummary } from './StationSummary';
 
-interface AtPumpCardProps {
-  station: Station;
-  onReport: (params: { stationId: string; isConfirmation?: boolean }) => void;
-}
-
-export function AtPumpCard({ station, onReport }: AtPumpCardProps): ReactNode {
+export function AtPumpCard({ station }: { station: Station }): ReactNode {
   const { t } = useTranslation();
-  const stationId = station.id;
-  const minutes = getConfirmableMinutes(useEstimate(stationId));
-  // A running queue timer has measured a better wait than the one to confirm.
-  const hasQueueTimer = useAppStore('queueTimer', ({ timer }) => timer?.stationId === stationId);
+  const hasJustReported = useHasJustReported(station.id);
   return (
     <MapCard>
       <MapCardHeading icon="map-marker-check" title={t('map.card.atPump')} />
       <StationSummary station={station} />
-      {minutes === null || hasQueueTimer ? (
-        <Button
-          icon="timer-outline"
-          label={t('map.card.report')}
-          onPress={() => onReport({ stationId })}
-        />
+      {hasJustReported ? (
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={CARD_FONT_SCALE_LIMIT}>
+          {t('report.queue.thanks')}
+        </Text>
       ) : (
-        <Button
-          icon="timer-check-outline"
-          label={t('map.card.confirm', { wait: formatWait(t, minutes) })}
-          onPress={() => onReport({ stationId, isConfirmation: true })}
-        />
+        <ReportButton stationId={station.id} />
       )}
     </MapCard>
+  );
+}
+
+function ReportButton({ stationId }: { stationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const openReportSheet = useOpenReportSheet();
+  const minutes = getConfirmableMinutes(useEstimate(stationId));
+  // A running queue timer has measured a better wait than the one to confirm.
+  const hasQueueTimer = useAppStore('queueTimer', ({ timer }) => timer?.stationId === stationId);
+  if (minutes === null || hasQueueTimer) {
+    return (
+      <Button
+        icon="timer-outline"
+        label={t('station.reportWait')}
+        onPress={() => openReportSheet({ stationId })}
+      />
+    );
+  }
+  return (
+    <Button
+      icon="timer-check-outline"
+      label={t('map.card.confirm', { wait: formatWait(t, minutes) })}
+      onPress={() => openReportSheet({ stationId, isConfirmation: true })}
+    />
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,6 @@ import { useMapMessages } from '@/hooks/map/useMapMessages';
 import { useNearbyStations } from '@/hooks/map/useNearbyStations';
 import { useStationsStatus } from '@/hooks/map/useStationsStatus';
 import { useWaitSnapshot } from '@/hooks/map/useWaitSnapshot';
-import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useAppStore } from '@/hooks/useRuntime';
 import { getRecommendation } from '@domain/nearby/recommendation';
 
@@ -19,8 +17,6 @@ import { MessageCard, ProgressCard } from './MessageCard';
 /** Where to fill, or why there is no answer yet. Memoised, so that a pan does not rank again. */
 export const RecommendationCard = memo(function RecommendationCard(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const requireSignIn = useRequireSignIn();
   const messages = useMapMessages();
   const status = useStationsStatus();
   const locationProblem = useLocationProblem();
@@ -39,12 +35,7 @@ export const RecommendationCard = memo(function RecommendationCard(): ReactNode 
   const recommendation = getRecommendation(nearbyStations, position.accuracyM, snapshot);
   switch (recommendation.kind) {
     case 'atPump':
-      return (
-        <AtPumpCard
-          station={recommendation.station}
-          onReport={(params) => requireSignIn(() => navigation.navigate('ReportWait', params))}
-        />
-      );
+      return <AtPumpCard station={recommendation.station} />;
     case 'fastest':
     case 'nearest':
       return <FastestFillCard {...recommendation} />;

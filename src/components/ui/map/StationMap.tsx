@@ -9,7 +9,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useAppStore } from '@/hooks/useRuntime';
 import { playTapHaptic } from '@/lib/haptics';
 import type { MapHandle, MapViewProps } from '@/lib/map/mapView';
-import { getMarkerId, toMapMarker } from '@/lib/map/stationMarkers';
+import { createMarkerBuilder, getMarkerId } from '@/lib/map/stationMarkers';
 import type { Bounds } from '@domain/geo/bounds';
 import {
   getClusterStations,
@@ -44,10 +44,11 @@ export function StationMap({
     () => (viewport ? getMapItems(stations, viewport, width) : []),
     [stations, viewport, width],
   );
-  const markers = useMemo(
-    () => items.map((item) => toMapMarker(item, { t, language, estimatesByStationId })),
-    [items, t, language, estimatesByStationId],
+  const buildMarker = useMemo(
+    () => createMarkerBuilder({ t, language, estimatesByStationId }),
+    [t, language, estimatesByStationId],
   );
+  const markers = useMemo(() => items.map(buildMarker), [items, buildMarker]);
 
   function openCluster(cluster: StationCluster): void {
     const bounds = viewport && getExpansionBounds(stations, cluster, viewport, width);

@@ -9,6 +9,7 @@ import { buildStationAt, DRIVER_POSITION } from '@test/builders/nearby';
 import { buildEstimate } from '@test/builders/report';
 import { offsetNorth } from '@test/builders/station';
 import { NOW } from '@test/builders/time';
+import { getResponseTimes } from '@test/fakes/fakeBackend';
 import { createFakeStorage } from '@test/fakes/fakeStorage';
 
 import {
@@ -234,6 +235,19 @@ describe('card', () => {
     expect(submitReport).toHaveBeenCalledWith(
       expect.objectContaining({ stationId: 'vasna', waitMinutes: 45, vehicleCount: 6 }),
     );
+  });
+
+  test('after a report at a pump, it stops asking for one', async () => {
+    const submitReport = () => ({
+      accepted: true,
+      estimate: buildEstimate({ stationId: 'vasna', minutes: 45 }),
+      ...getResponseTimes(),
+    });
+    await renderMap({ position: VASNA, userId: 'driver-1', callables: { submitReport } });
+    await pressControl('Still 45 min?');
+    await pressControl('Send report');
+    expect(screen.getByText('You are at this pump')).toBeOnTheScreen();
+    expect(screen.queryByText('Still 45 min?')).toBeNull();
   });
 
   test('at a pump without an estimate, "Report wait" opens the report sheet', async () => {
