@@ -55,9 +55,10 @@ export function createSessionStore(
       refreshProfile: () =>
         syncProfile().catch((error: unknown) => logError('Refreshing the profile', error)),
       deleteAccount: shareInFlight(async () => {
+        const { userId } = get();
         set({ isDeletionPending: true });
         await backend.callFunction('deleteAccount', {}, { timeoutMs: DELETION_TIMEOUT_MS });
-        await endDeletedSession();
+        if (get().userId === userId) await endDeletedSession();
       }),
     }),
   );
@@ -81,7 +82,6 @@ export function createSessionStore(
 
   function markDeleted(): void {
     const deletedUserId = store.getState().userId;
-    if (deletedUserId === null) return;
     store.setState({ userId: null, profile: null, isDeletionPending: false, deletedUserId });
   }
 

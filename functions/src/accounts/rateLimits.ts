@@ -8,7 +8,7 @@ import { getAccountCollection, getExpiryTime, getUnexpiredData } from './documen
 import { computeKeyedHash } from './hashes';
 
 // The limits per caller are high because a mobile carrier puts many phones behind one address.
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   requestsPerCaller: { maxCount: 120, windowMs: 5 * MINUTE_MS },
   emailsPerCaller: { maxCount: 20, windowMs: HOUR_MS },
   emailsPerRecipient: { maxCount: 3, windowMs: 15 * MINUTE_MS },

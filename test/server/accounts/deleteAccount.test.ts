@@ -65,7 +65,6 @@ async function createDataOfEveryFeature() {
 }
 
 async function interruptDeletion() {
-  await createDataOfEveryFeature();
   const createBatch = firestore.batch.bind(firestore);
   // The first batch belongs to the transaction that removes the user document.
   vi.spyOn(firestore, 'batch')
@@ -142,10 +141,17 @@ describe('a deletion that failed after the user document was removed', () => {
     ['the scheduled function', () => server.functions.finishPendingDeletions.run({})],
     ['the next sign-in', () => server.verifyPhone()],
   ])('is finished by %s', async (_description, finishDeletion) => {
+    await createDataOfEveryFeature();
     await interruptDeletion();
     await finishDeletion();
     expect(await findDocumentPaths(OWNER.uid)).toEqual([]);
     await expect(auth.getUser(OWNER.uid)).rejects.toThrow();
+  });
+
+  it('is not undone by the exchange of an earlier authorization code', async () => {
+    const code = await server.issueCode(await server.verifyPhone());
+    await interruptDeletion();
+    await expect(server.exchangeCode(code)).rejects.toMatchObject({ code: 'permission-denied' });
   });
 });
 
