@@ -24,6 +24,7 @@ export default defineConfig({
           name: 'server',
           include: ['test/server/**/*.test.ts'],
           globalSetup: 'test/server/support/globalSetup.ts',
+          setupFiles: 'test/server/support/enforceIndexes.ts',
           // All files share one Firestore emulator, which each test clears.
           fileParallelism: false,
           testTimeout: 120_000,
