@@ -22,12 +22,12 @@ export interface SuspensionDetails {
   createdAt: Timestamp;
 }
 
-export interface ModeratedUserDocument extends UserDocument {
+interface ModeratedUserDocument extends UserDocument {
   /** Present while `isSuspended` is true. */
   suspension?: SuspensionDetails;
 }
 
-export type CorrectionDocument = CorrectionFields & {
+type CorrectionDocument = CorrectionFields & {
   /** Removed by account deletion. */
   userId?: string;
   state: CorrectionState;

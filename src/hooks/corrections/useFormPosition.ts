@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 
 import type { Coordinates } from '@domain/geo/coordinates';
 
@@ -9,11 +9,14 @@ interface FormPosition {
   /** `null` until the pin is placed. */
   position: Coordinates | null;
   setPosition(position: Coordinates | null): void;
+  /** Sets a position that does not count as unsaved input. */
+  setDefaultPosition(position: Coordinates): void;
   isInvalid: boolean;
 }
 
 /** The `lat` and `lng` fields of the enclosing `FormProvider`, as one value. */
 export function useFormPosition(): FormPosition {
+  const { resetField } = useFormContext<PositionValues>();
   const latitude = useController<PositionValues>({ name: 'lat' });
   const longitude = useController<PositionValues>({ name: 'lng' });
   const lat = latitude.field.value ?? null;
@@ -23,6 +26,10 @@ export function useFormPosition(): FormPosition {
     setPosition(position) {
       latitude.field.onChange(position?.lat ?? null);
       longitude.field.onChange(position?.lng ?? null);
+    },
+    setDefaultPosition(position) {
+      resetField('lat', { defaultValue: position.lat });
+      resetField('lng', { defaultValue: position.lng });
     },
     isInvalid: latitude.fieldState.invalid || longitude.fieldState.invalid,
   };

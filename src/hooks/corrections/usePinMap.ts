@@ -21,7 +21,7 @@ interface PinMap {
 /** A map whose centre is the position of the enclosing form. */
 export function usePinMap(isInteractive: boolean, fallbackCenter?: Coordinates): PinMap {
   const mapRef = useRef<MapHandle>(null);
-  const { position, setPosition } = useFormPosition();
+  const { position, setPosition, setDefaultPosition } = useFormPosition();
   const [initialPosition] = useState(position);
   const initialCenter = initialPosition ?? fallbackCenter;
   const markers = useNearbyMarkers(position ?? fallbackCenter);
@@ -44,7 +44,9 @@ export function usePinMap(isInteractive: boolean, fallbackCenter?: Coordinates):
   }
 
   useInitialFix(!initialCenter, (fix) => {
-    if (!position) movePin(fix);
+    if (position) return;
+    setDefaultPosition(fix);
+    mapRef.current?.showBounds(getPinBounds(fix));
   });
 
   const initialBounds = getPinBounds(initialCenter);
@@ -69,12 +71,15 @@ function useNearbyMarkers(center: Coordinates | undefined): MapMarker[] {
   const language = useLanguage();
   return useMemo(() => {
     if (!center) return [];
-    return findNearestStations(stations, center, MARKER_LIMITS).map(({ station }) => ({
-      id: station.id,
-      lat: station.lat,
-      lng: station.lng,
-      image: 'unknown',
-      accessibilityLabel: getLocalizedName(station, language),
-    }));
+    // A marker exactly under the pin would blur its outline.
+    return findNearestStations(stations, center, MARKER_LIMITS)
+      .filter(({ distanceKm }) => distanceKm > 0)
+      .map(({ station }) => ({
+        id: station.id,
+        lat: station.lat,
+        lng: station.lng,
+        image: 'unknown',
+        accessibilityLabel: getLocalizedName(station, language),
+      }));
   }, [stations, center, language]);
 }

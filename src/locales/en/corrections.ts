@@ -9,6 +9,7 @@ export const corrections = {
     other: 'Name, hours or other detail',
   },
   pin: {
+    label: 'Place on the map',
     hint: 'Drag the map until the pin is on the pump.',
     unplaced: 'Zoom in and drag the map to put the pin on the pump.',
     move: 'Move pin',
@@ -26,7 +27,7 @@ export const corrections = {
     description: 'Put it on the map for every driver',
     nameLabel: 'Pump name (optional)',
     namePlaceholder: 'As written on the board',
-    reviewNotice: 'It shows on the map after a moderator checks it.',
+    reviewNotice: 'A moderator checks it before it is listed.',
   },
   suggest: {
     title: 'Suggest correction',

@@ -5,7 +5,7 @@ export const moderation = {
   showMore: 'Show more',
   lists: {
     listFlaggedReports: {
-      label: 'Flagged',
+      label: 'Flags',
       emptyTitle: 'No flagged reports',
       emptyMessage: 'A report comes here once 3 drivers flag it. Pull down to check again.',
     },
@@ -67,7 +67,7 @@ export const moderation = {
     before: 'Before',
     after: 'After',
     notListed: 'Not on the map',
-    listed: 'Shown to all drivers',
+    listed: 'On the map',
     editBelow: 'Make the change below, then approve.',
     previousValue: 'Before: {{value}}',
     emptyValue: 'empty',
@@ -77,7 +77,6 @@ export const moderation = {
     editTitle: 'Edit station',
     newTitle: 'New station',
     fields: {
-      position: 'Place on the map',
       status: 'Status',
       name: 'Name',
       nameGu: 'Name in Gujarati (optional)',

@@ -11,6 +11,7 @@ export const corrections: typeof en.corrections = {
     other: 'નામ, સમય કે બીજી વિગત',
   },
   pin: {
+    label: 'નકશા પર જગ્યા',
     hint: 'પિન પંપ પર આવે ત્યાં સુધી નકશો ખસેડો.',
     unplaced: 'નકશો મોટો કરો અને ખસેડીને પિન પંપ પર મૂકો.',
     move: 'પિન ખસેડો',

@@ -79,7 +79,6 @@ export const moderation: typeof en.moderation = {
     editTitle: 'પંપની વિગત બદલો',
     newTitle: 'નવો પંપ',
     fields: {
-      position: 'નકશા પર જગ્યા',
       status: 'સ્થિતિ',
       name: 'નામ',
       nameGu: 'ગુજરાતીમાં નામ (મરજિયાત)',

@@ -11,6 +11,7 @@ export const corrections: typeof en.corrections = {
     other: 'नाम, समय या दूसरी जानकारी',
   },
   pin: {
+    label: 'नक्शे पर जगह',
     hint: 'पिन पंप पर आने तक नक्शा खिसकाएँ।',
     unplaced: 'नक्शा बड़ा करें और खिसकाकर पिन पंप पर रखें।',
     move: 'पिन खिसकाएँ',

@@ -79,7 +79,6 @@ export const moderation: typeof en.moderation = {
     editTitle: 'पंप की जानकारी बदलें',
     newTitle: 'नया पंप',
     fields: {
-      position: 'नक्शे पर जगह',
       status: 'स्थिति',
       name: 'नाम',
       nameGu: 'गुजराती में नाम (ज़रूरी नहीं)',

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, Column, Icon, Text, ThemedMap } from '@/components/ui/primitives';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -18,7 +18,7 @@ interface PinPickerProps {
   isInitiallyLocked?: boolean;
 }
 
-const MAP_HEIGHT = 260;
+const MAP_HEIGHT_RATIO = 0.38;
 const PIN_SIZE = 48;
 /** The tip of the `map-marker` glyph is 22/24 of the way down its box. */
 const PIN_TIP_OFFSET = PIN_SIZE * (22 / 24 - 1 / 2);
@@ -30,14 +30,20 @@ export function PinPicker({
 }: PinPickerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { position, setPosition, isInvalid } = useFormPosition();
+  const height = useWindowDimensions().height * MAP_HEIGHT_RATIO;
+  const { position, isInvalid } = useFormPosition();
   const [isLocked, setIsLocked] = useState(isInitiallyLocked);
   const { mapProps, movePin } = usePinMap(!isLocked, fallbackCenter);
   const { locateUser, isLocating } = useLocateAction(movePin);
+  const isUnplaced = isInvalid || !(position ?? fallbackCenter);
+  const instruction = t(isUnplaced ? 'corrections.pin.unplaced' : 'corrections.pin.hint');
 
   return (
     <Column gap="xs">
-      <View style={[styles.frame, isInvalid && styles.invalid]}>
+      <Text variant="label" color={isInvalid ? 'errorText' : 'textMuted'} aria-live="polite">
+        {isLocked ? t('corrections.pin.label') : instruction}
+      </Text>
+      <View style={[styles.frame, { height }, isInvalid && styles.invalid]}>
         <ThemedMap {...mapProps} />
         <Column align="center" justify="center" style={[StyleSheet.absoluteFill, styles.pin]}>
           <Icon name="map-marker" size={PIN_SIZE} color={position ? 'primary' : 'text'} />
@@ -60,22 +66,12 @@ export function PinPicker({
           )}
         </View>
       </View>
-      {(isInvalid || !isLocked) && (
-        <Text variant="caption" color={isInvalid ? 'errorText' : 'textMuted'} aria-live="polite">
-          {t(
-            isInvalid || !(position ?? fallbackCenter)
-              ? 'corrections.pin.unplaced'
-              : 'corrections.pin.hint',
-          )}
-        </Text>
-      )}
     </Column>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   frame: {
-    height: MAP_HEIGHT,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,

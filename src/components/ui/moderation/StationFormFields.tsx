@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { DuplicateStationBanner } from '@/components/ui/corrections/DuplicateStationBanner';
 import { PinPicker } from '@/components/ui/corrections/PinPicker';
-import { Badge, FormTextField, Section, SegmentedControl, Text } from '@/components/ui/primitives';
+import {
+  Badge,
+  Column,
+  FormTextField,
+  Section,
+  SegmentedControl,
+  Text,
+} from '@/components/ui/primitives';
 import { useFormPosition } from '@/hooks/corrections/useFormPosition';
 import { formatDistance } from '@/utils/format';
 import { getDistanceKm } from '@domain/geo/coordinates';
@@ -36,7 +43,7 @@ function PositionField({ baseStation }: FieldProps): ReactNode {
   const { position } = useFormPosition();
   const movedKm = position && baseStation ? getDistanceKm(baseStation, position) : 0;
   return (
-    <Section title={t('moderation.station.fields.position')}>
+    <Column gap="sm">
       {/* The key reopens the map after a conflict, which can change the position. */}
       <PinPicker key={baseStation?.updatedAt} isInitiallyLocked={position !== null} />
       {movedKm > 0 && (
@@ -50,7 +57,7 @@ function PositionField({ baseStation }: FieldProps): ReactNode {
         radiusKm={MODERATOR_DUPLICATE_RADIUS_KM}
         excludedStationId={baseStation?.id}
       />
-    </Section>
+    </Column>
   );
 }
 
