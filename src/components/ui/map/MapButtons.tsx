@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Column, IconButton } from '@/components/ui/primitives';
+import { Column, IconButton, Row } from '@/components/ui/primitives';
 import { SPACING } from '@/constants/layout';
 import { useAddStationAction } from '@/hooks/map/useAddStationAction';
 import { useAppStore } from '@/hooks/useRuntime';
 import type { Bounds } from '@domain/geo/bounds';
 import { getBrowsedPosition } from '@domain/nearby/viewport';
+
+/** Below this height the buttons sit side by side, which leaves room for the banners. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface MapButtonsProps {
   viewport: Bounds | null;
@@ -18,8 +21,9 @@ export function MapButtons({ viewport, onLocate }: MapButtonsProps): ReactNode {
   const { t } = useTranslation();
   const position = useAppStore('location', (state) => state.position);
   const addStation = useAddStationAction(getBrowsedPosition(viewport, position));
+  const Stack = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? Row : Column;
   return (
-    <Column gap="sm" style={styles.buttons}>
+    <Stack gap="sm" style={styles.buttons}>
       <IconButton
         icon="map-marker-plus-outline"
         variant="floating"
@@ -33,7 +37,7 @@ export function MapButtons({ viewport, onLocate }: MapButtonsProps): ReactNode {
         accessibilityLabel={t('map.location.locate')}
         onPress={onLocate}
       />
-    </Column>
+    </Stack>
   );
 }
 
