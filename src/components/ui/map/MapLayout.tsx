@@ -14,7 +14,7 @@ import type { MapViewProps } from '@/lib/map/mapView';
 import { HeaderScrim } from './HeaderScrim';
 
 /** Google Maps throws if its padding leaves no area, as enlarged text on a small phone could. */
-const MAX_PADDING_RATIOS = { top: 0.3, bottom: 0.45 };
+const MAX_PADDING_RATIO = 0.45;
 
 interface MapLayoutProps {
   renderMap: (padding: MapViewProps['padding']) => ReactNode;
@@ -32,7 +32,7 @@ export function MapLayout(props: MapLayoutProps): ReactNode {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const tabBarClearance = useTabBarClearance();
-  const { height } = useWindowDimensions();
+  const maxPadding = useWindowDimensions().height * MAX_PADDING_RATIO;
   const [headerHeight, measureHeader] = useMeasuredHeight();
   const [bannersHeight, measureBanners] = useMeasuredHeight();
   const [cardHeight, measureCard] = useMeasuredHeight();
@@ -43,8 +43,8 @@ export function MapLayout(props: MapLayoutProps): ReactNode {
       {/* Flattening this view as `aria-hidden` changes would re-attach the native map. */}
       <View collapsable={false} aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
         {renderMap({
-          top: Math.min(headerHeight + bannersHeight, height * MAX_PADDING_RATIOS.top),
-          bottom: Math.min(cardHeight + tabBarClearance, height * MAX_PADDING_RATIOS.bottom),
+          top: Math.min(headerHeight + bannersHeight, maxPadding),
+          bottom: Math.min(cardHeight + tabBarClearance, maxPadding),
         })}
       </View>
       <View onLayout={measureHeader} style={[styles.overlay, { paddingTop }]}>
