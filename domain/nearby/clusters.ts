@@ -2,9 +2,9 @@ import Supercluster from 'supercluster';
 
 import type { Bounds } from '@domain/geo/bounds';
 import type { Coordinates } from '@domain/geo/coordinates';
+import { memoizeByReference } from '@domain/memoize';
 import type { Station } from '@domain/stations/station';
 
-import { memoizeByReference } from './memoizeByReference';
 import { getMarkerBounds, getZoom, scaleBounds, TILE_SIZE_DP } from './viewport';
 
 export const MAX_MARKER_COUNT = 150;

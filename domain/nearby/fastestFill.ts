@@ -1,11 +1,8 @@
-import {
-  DEFAULT_WAIT_MINUTES,
-  getWaitLevel,
-  isReportedUnavailable,
-} from '@domain/estimates/estimate';
+import { getWaitLevel, isReportedUnavailable } from '@domain/estimates/estimate';
 import type { WaitEstimate } from '@domain/estimates/estimate';
+import { getExpectedWait, type WaitSource } from '@domain/estimates/expectedWait';
 import { ROAD_DISTANCE_FACTOR } from '@domain/geo/coordinates';
-import { LOCAL_SPEED_KMH } from '@domain/planner/route';
+import { getDriveMinutes, LOCAL_SPEED_KMH } from '@domain/geo/driveTime';
 import { getOpenState } from '@domain/stations/openingHours';
 import type { Station } from '@domain/stations/station';
 import { MINUTE_MS } from '@domain/time';
@@ -22,7 +19,7 @@ export interface WaitSnapshot {
 export interface RankedStation extends NearbyStation {
   /** Approximate drive time plus expected wait, in whole minutes. */
   totalMinutes: number;
-  waitSource: 'live' | 'typical' | 'default';
+  waitSource: WaitSource;
   /** False when the station is closed now or on arrival, has no gas or is reported unavailable. */
   isRecommendable: boolean;
 }
@@ -52,31 +49,19 @@ export function isAvailable(
   return getOpenState(station.hours, time) !== 'closed';
 }
 
-export function getDriveMinutes(distanceKm: number): number {
-  return Math.ceil(((distanceKm * ROAD_DISTANCE_FACTOR) / LOCAL_SPEED_KMH) * 60);
-}
-
 function toRankedStation(
   { station, distanceKm }: NearbyStation,
   snapshot: WaitSnapshot,
 ): RankedStation {
   const { estimatesByStationId, now } = snapshot;
   const estimate = estimatesByStationId[station.id];
-  const driveMinutes = getDriveMinutes(distanceKm);
-  const { minutes, waitSource } = getExpectedWait(station.id, snapshot);
+  const driveMinutes = Math.ceil(
+    getDriveMinutes(distanceKm * ROAD_DISTANCE_FACTOR, LOCAL_SPEED_KMH),
+  );
+  const typicalMinutes = snapshot.typicalMinutesByStationId[station.id];
+  const { minutes, source: waitSource } = getExpectedWait(estimate?.minutes, typicalMinutes);
   const isRecommendable =
     isAvailable(station, estimate, now) &&
     isAvailable(station, estimate, now + driveMinutes * MINUTE_MS);
   return { station, distanceKm, totalMinutes: driveMinutes + minutes, waitSource, isRecommendable };
-}
-
-function getExpectedWait(
-  stationId: string,
-  { estimatesByStationId, typicalMinutesByStationId }: WaitSnapshot,
-): { minutes: number; waitSource: RankedStation['waitSource'] } {
-  const liveMinutes = estimatesByStationId[stationId]?.minutes ?? null;
-  if (liveMinutes !== null) return { minutes: liveMinutes, waitSource: 'live' };
-  const typicalMinutes = typicalMinutesByStationId[stationId];
-  if (typicalMinutes !== undefined) return { minutes: typicalMinutes, waitSource: 'typical' };
-  return { minutes: DEFAULT_WAIT_MINUTES, waitSource: 'default' };
 }

@@ -1,11 +1,9 @@
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
-
 import { getDistanceKm } from '@domain/geo/coordinates';
 import type { Coordinates } from '@domain/geo/coordinates';
+import { createPointIndex } from '@domain/geo/pointIndex';
+import type { NearestQuery } from '@domain/geo/pointIndex';
+import { memoizeByReference } from '@domain/memoize';
 import type { Station } from '@domain/stations/station';
-
-import { memoizeByReference } from './memoizeByReference';
 
 export const NEARBY_RADIUS_KM = 25;
 
@@ -15,16 +13,7 @@ export interface NearbyStation {
   distanceKm: number;
 }
 
-interface SearchLimits {
-  maxCount?: number;
-  maxDistanceKm?: number;
-}
-
-const getSpatialIndex = memoizeByReference((stations: readonly Station[]) => {
-  const index = new KDBush(stations.length);
-  for (const { lng, lat } of stations) index.add(lng, lat);
-  return index.finish();
-});
+const getStationIndex = memoizeByReference(createPointIndex<Station>);
 
 /**
  * Stations by increasing distance from `position`, without those whose status is `closed`.
@@ -33,11 +22,10 @@ const getSpatialIndex = memoizeByReference((stations: readonly Station[]) => {
 export function findNearestStations(
   stations: readonly Station[],
   position: Coordinates,
-  { maxCount, maxDistanceKm }: SearchLimits,
+  { predicate = () => true, ...limits }: NearestQuery<Station>,
 ): NearbyStation[] {
-  const isOperating = (index: number): boolean => stations[index].status !== 'closed';
-  const { lng, lat } = position;
-  return around(getSpatialIndex(stations), lng, lat, maxCount, maxDistanceKm, isOperating).map(
-    (index) => ({ station: stations[index], distanceKm: getDistanceKm(position, stations[index]) }),
-  );
+  const isMatch = (station: Station): boolean => station.status !== 'closed' && predicate(station);
+  return getStationIndex(stations)
+    .findNearest(position, { ...limits, predicate: isMatch })
+    .map((station) => ({ station, distanceKm: getDistanceKm(position, station) }));
 }

@@ -1,10 +1,8 @@
 import { getDistanceKm } from '@domain/geo/coordinates';
 import type { Coordinates } from '@domain/geo/coordinates';
+import { memoize, memoizeByReference } from '@domain/memoize';
 import { toPhoneticKey } from '@domain/phoneticKey';
 import type { Station } from '@domain/stations/station';
-
-import { memoize } from './memoize';
-import { memoizeByReference } from './memoizeByReference';
 
 const MAX_RESULT_COUNT = 20;
 

@@ -1,11 +1,11 @@
-import { DEFAULT_WAIT_MINUTES } from '@domain/estimates/estimate';
+import { getExpectedWait } from '@domain/estimates/expectedWait';
 import { getTypicalMinutes } from '@domain/estimates/typicalWaits';
+import { getDriveMinutes, LOCAL_SPEED_KMH } from '@domain/geo/driveTime';
 import type { Station } from '@domain/stations/station';
 import { MINUTE_MS } from '@domain/time';
 import type { PlannedStop } from '@domain/trips/plan';
 import { getStopWarnings } from '@domain/trips/stopWarnings';
 
-import { getDriveMinutes, LOCAL_SPEED_KMH } from './route';
 import type { Route } from './route';
 import { createRouteLocator } from './routeLocator';
 import type { RouteLocation } from './routeLocator';
@@ -20,8 +20,6 @@ export interface Candidate extends Omit<PlannedStop, 'order' | 'arrivalFillPct' 
   /** The live estimate, however distant the station is. */
   liveWaitMinutes: number | null;
 }
-
-type ExpectedWait = Pick<PlannedStop, 'expectedWaitMinutes' | 'expectedWaitSource'>;
 
 /** The candidates along `route`, in ascending `kmFromStart`. */
 export function findCandidates(route: Route, snapshot: StationSnapshot): Candidate[] {
@@ -58,6 +56,10 @@ function createCandidate(
   const arrivalTime = snapshot.now + driveMinutes * MINUTE_MS;
   const estimate = snapshot.estimatesByStationId.get(station.id);
   const liveWaitMinutes = estimate?.minutes ?? null;
+  const expectedWait = getExpectedWait(
+    driveMinutes <= MAX_LIVE_DRIVE_MINUTES ? liveWaitMinutes : null,
+    getTypicalMinutes(snapshot.typicalWaitsByStationId.get(station.id), arrivalTime),
+  );
   return {
     stationId: station.id,
     kmFromStart,
@@ -65,20 +67,7 @@ function createCandidate(
     driveMinutes,
     liveWaitMinutes,
     warnings: getStopWarnings(station, estimate, arrivalTime),
-    ...selectExpectedWait(
-      driveMinutes <= MAX_LIVE_DRIVE_MINUTES ? liveWaitMinutes : null,
-      getTypicalMinutes(snapshot.typicalWaitsByStationId.get(station.id), arrivalTime),
-    ),
+    expectedWaitMinutes: expectedWait.minutes,
+    expectedWaitSource: expectedWait.source,
   };
-}
-
-function selectExpectedWait(
-  liveMinutes: number | null,
-  typicalMinutes: number | null,
-): ExpectedWait {
-  if (liveMinutes !== null) return { expectedWaitMinutes: liveMinutes, expectedWaitSource: 'live' };
-  if (typicalMinutes !== null) {
-    return { expectedWaitMinutes: typicalMinutes, expectedWaitSource: 'typical' };
-  }
-  return { expectedWaitMinutes: DEFAULT_WAIT_MINUTES, expectedWaitSource: 'default' };
 }

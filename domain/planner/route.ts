@@ -1,8 +1,5 @@
 import type { Position } from './line';
 
-/** The speed off the road graph: to and from a station, the origin or the destination. */
-export const LOCAL_SPEED_KMH = 30;
-
 export interface RoutePoint {
   position: Position;
   kmFromStart: number;
@@ -23,10 +20,6 @@ export interface Route {
   distanceKm: number;
   driveMinutes: number;
   avoidsMotorways: boolean;
-}
-
-export function getDriveMinutes(distanceKm: number, speedKmh: number): number {
-  return (distanceKm / speedKmh) * 60;
 }
 
 export function roundKm(distanceKm: number): number {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import type { WaitSource } from '@domain/estimates/expectedWait';
 import { coordinatesSchema } from '@domain/geo/coordinates';
 
 import { vehicleSpecSchema } from './vehicle';
@@ -34,7 +35,7 @@ export interface PlannedStop {
   /** Driving time from the origin, without earlier stops. */
   driveMinutes: number;
   expectedWaitMinutes: number;
-  expectedWaitSource: 'live' | 'typical' | 'default';
+  expectedWaitSource: WaitSource;
   /** Another station that is reachable on the leg that ends at this stop. */
   backup: { stationId: string; kmFromStart: number } | null;
   warnings: StopWarning[];

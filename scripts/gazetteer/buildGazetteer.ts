@@ -2,7 +2,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 
 import { getGazetteerPath } from '@functions/destinations/gazetteer';
 import type { GazetteerEntry } from '@functions/destinations/gazetteer';
-import { createPointIndex } from '@scripts/points/pointIndex';
+import { createPointIndex } from '@domain/geo/pointIndex';
 
 import { getGeoNamesTowns } from './geoNamesTowns';
 import { mergeEntries } from './mergeEntries';
@@ -56,7 +56,8 @@ function addNearestTowns(entries: GazetteerEntry[]): GazetteerEntry[] {
   const townIndex = createPointIndex(referenceTowns);
   return entries.map((entry) => {
     if (entry.population >= MAIN_CITY_POPULATION) return entry;
-    const town = townIndex.findNearest(entry, ({ population }) => population > entry.population);
+    const isLarger = ({ population }: GazetteerEntry): boolean => population > entry.population;
+    const town = townIndex.findNearest(entry, { maxCount: 1, predicate: isLarger }).at(0);
     return { ...entry, nearestTownIndex: town?.index };
   });
 }

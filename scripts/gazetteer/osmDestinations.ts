@@ -1,4 +1,4 @@
-import { parsePointFeatures } from '@scripts/points/pointFeatures';
+import { parsePointFeatures } from '@scripts/pointFeatures';
 
 import type { SourceEntry } from './sourceEntry';
 

@@ -1,6 +1,6 @@
 import { getLineLengthKm, simplifyLine } from '@domain/planner/line';
 import type { Position } from '@domain/planner/line';
-import { getDriveMinutes } from '@domain/planner/route';
+import { getDriveMinutes } from '@domain/geo/driveTime';
 import { createSpatialIndex } from '@domain/planner/spatialIndex';
 import { MOTORWAY_CLASS, ROAD_CLASSES } from '@functions/routing/roadClasses';
 import type { RoadGraph } from '@functions/routing/roadGraph';

@@ -1,7 +1,7 @@
 import { getDistanceM } from '@domain/geo/coordinates';
 import type { Coordinates } from '@domain/geo/coordinates';
 import type { StationDocument } from '@functions/core/documents';
-import { createPointIndex } from '@scripts/points/pointIndex';
+import { createPointIndex } from '@domain/geo/pointIndex';
 
 import { toNewStation } from './parseStation';
 import type { ImportedStation } from './parseStation';
@@ -54,7 +54,7 @@ function findNearbyPairs<Stored extends StoredStation>(
   return importedStations
     .flatMap((imported) =>
       index
-        .findWithin(imported, MATCH_RADIUS_KM)
+        .findNearest(imported, { maxDistanceKm: MATCH_RADIUS_KM })
         .filter(({ stored }) => !imported.externalPlaceId || !stored.externalPlaceId)
         .map(({ stored, ...position }) => ({
           imported,

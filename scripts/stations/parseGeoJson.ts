@@ -1,5 +1,5 @@
-import { parsePointFeatures } from '@scripts/points/pointFeatures';
-import type { PointFeature } from '@scripts/points/pointFeatures';
+import { parsePointFeatures } from '@scripts/pointFeatures';
+import type { PointFeature } from '@scripts/pointFeatures';
 
 import { matchHeaders, readValues } from './columns';
 import type { Values } from './columns';

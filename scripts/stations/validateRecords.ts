@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Coordinates } from '@domain/geo/coordinates';
 import { MAX_STATION_COUNT } from '@domain/stations/station';
-import { createPointIndex } from '@scripts/points/pointIndex';
+import { createPointIndex } from '@domain/geo/pointIndex';
 
 import type { Values } from './columns';
 import { hasSameName, MATCH_RADIUS_KM } from './matchStations';
@@ -100,7 +100,7 @@ function removeRepeatedStations(records: ParsedRecord[], { warnings }: Messages)
     const firstRecord =
       !record.station.externalPlaceId &&
       index
-        .findWithin(record, MATCH_RADIUS_KM)
+        .findNearest(record, { maxDistanceKm: MATCH_RADIUS_KM })
         .find((other) => keptRecords.has(other) && hasSameName(other.station, record.station));
     if (firstRecord) warnings.push(formatRepeatWarning(record, firstRecord));
     else keptRecords.add(record);

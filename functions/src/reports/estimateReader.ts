@@ -4,7 +4,7 @@ import type { WaitReport } from '@domain/reports/report';
 import type { ServerContext } from '@functions/core/context';
 import { InstanceCache } from '@functions/core/instanceCache';
 import type { CacheSnapshot } from '@functions/core/instanceCache';
-import { memoizeLatest } from '@functions/core/memoizeLatest';
+import { memoizeLatest } from '@domain/memoize';
 import { appendToMultimap } from '@functions/core/multimap';
 
 import { getNoGasReportedAt } from './noGasState';

@@ -2,7 +2,7 @@ import { ROAD_DISTANCE_FACTOR } from '@domain/geo/coordinates';
 import type { Coordinates } from '@domain/geo/coordinates';
 import { createRuler, getLineLengthKm, toPosition } from '@domain/planner/line';
 import type { Position } from '@domain/planner/line';
-import { getDriveMinutes, LOCAL_SPEED_KMH } from '@domain/planner/route';
+import { getDriveMinutes, LOCAL_SPEED_KMH } from '@domain/geo/driveTime';
 import type { Route, RoutePoint, RouteSegment } from '@domain/planner/route';
 
 import { findPath } from './findPath';

@@ -2,8 +2,8 @@ import FlatQueue from 'flatqueue';
 
 import { createRuler } from '@domain/planner/line';
 import type { Position } from '@domain/planner/line';
-import { getDriveMinutes } from '@domain/planner/route';
-import { memoizeLatest } from '@functions/core/memoizeLatest';
+import { getDriveMinutes } from '@domain/geo/driveTime';
+import { memoizeLatest } from '@domain/memoize';
 
 import { MAX_SPEED_KMH, MOTORWAY_CLASS } from './roadClasses';
 import type { RoadGraph } from './roadGraph';

@@ -2,7 +2,7 @@ import type { TypicalWaits } from '@domain/estimates/typicalWaits';
 import { MINUTE_MS } from '@domain/time';
 import type { ServerContext } from '@functions/core/context';
 import { InstanceCache } from '@functions/core/instanceCache';
-import { memoizeLatest } from '@functions/core/memoizeLatest';
+import { memoizeLatest } from '@domain/memoize';
 
 import { getTypicalWaitsCollection } from './saveTypicalWaits';
 import { decodeShard } from './shards';

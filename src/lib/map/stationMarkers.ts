@@ -8,7 +8,7 @@ import type { Language } from '@domain/language';
 import { isCluster } from '@domain/nearby/clusters';
 import type { MapItem } from '@domain/nearby/clusters';
 import type { WaitSnapshot } from '@domain/nearby/fastestFill';
-import { memoize } from '@domain/nearby/memoize';
+import { memoize } from '@domain/memoize';
 
 import type { MapMarker } from './mapView';
 import { getClusterMarkerImage, getStationMarkerImage } from './markerImage';

@@ -1,0 +1,12 @@
+import { DEFAULT_WAIT_MINUTES } from './estimate';
+
+export type WaitSource = 'live' | 'typical' | 'default';
+
+export function getExpectedWait(
+  liveMinutes: number | null = null,
+  typicalMinutes: number | null = null,
+): { minutes: number; source: WaitSource } {
+  if (liveMinutes !== null) return { minutes: liveMinutes, source: 'live' };
+  if (typicalMinutes !== null) return { minutes: typicalMinutes, source: 'typical' };
+  return { minutes: DEFAULT_WAIT_MINUTES, source: 'default' };
+}
