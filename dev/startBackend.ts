@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { createAdminClients } from '@functions/core/admin';
+import { getAdminClients } from '@functions/core/admin';
 import { buildGazetteer } from '@scripts/gazetteer/buildGazetteer';
 import { buildRoadData } from '@scripts/roads/buildRoadData';
 
@@ -37,7 +37,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<Runnin
   }
 
   try {
-    const clients = createAdminClients();
+    const clients = getAdminClients();
     reportRefresher = await seedDatabase(clients, options);
     if (!options.stationsFile) await seedModeration(clients);
     return { stop: stopBackend };

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { createAdminClients } from '@functions/core/admin';
+import { getAdminClients } from '@functions/core/admin';
 
 import { runCommand } from './runCommand';
 import { toNewStation } from './stations/parseStation';
@@ -24,7 +24,7 @@ runCommand(async () => {
 
   console.log(`Read ${stations.length} stations. Comparing them with the stored ones.`);
   const { createdCount, updatedCount, unchangedCount } = await saveStations(
-    createAdminClients().firestore,
+    getAdminClients().firestore,
     stations,
     (writtenCount, writeCount) => console.log(`Wrote ${writtenCount} of ${writeCount}.`),
   );

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { ROLES } from '@domain/accounts/user';
 import { documentIdSchema } from '@domain/documentId';
-import { createAdminClients } from '@functions/core/admin';
+import { getAdminClients } from '@functions/core/admin';
 import { getCollections } from '@functions/core/documents';
 
 import { runCommand } from './runCommand';
@@ -15,7 +15,7 @@ runCommand(async () => {
   if (!data) throw new Error(`Usage: npm run set:role -- UID ${ROLES.join('|')}`);
   const [userId, role] = data;
 
-  const { auth, firestore } = createAdminClients();
+  const { auth, firestore } = getAdminClients();
   const userReference = getCollections(firestore).users.doc(userId);
   if (!(await userReference.get()).exists) {
     throw new Error(`No account has UID "${userId}". Its owner must sign in to the app once.`);

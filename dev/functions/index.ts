@@ -1,12 +1,12 @@
 import { join } from 'node:path';
 
-import { createAdminClients } from '@functions/core/admin';
+import { getAdminClients } from '@functions/core/admin';
 import { createFunctions } from '@functions/createFunctions';
 
 import { createDevAccountServices } from './devAccountServices';
 
 module.exports = createFunctions({
-  ...createAdminClients(),
+  ...getAdminClients(),
   getCurrentTime: Date.now,
   dataDirectory: join(__dirname, '..', 'data'),
   accounts: createDevAccountServices(),

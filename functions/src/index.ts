@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 
 import { createProductionAccountServices } from './accounts/productionAccountServices';
-import { createAdminClients } from './core/admin';
+import { getAdminClients } from './core/admin';
 import { createFunctions } from './createFunctions';
 
 module.exports = createFunctions({
-  ...createAdminClients(),
+  ...getAdminClients(),
   getCurrentTime: Date.now,
   dataDirectory: join(__dirname, '..', 'data'),
   accounts: createProductionAccountServices(),

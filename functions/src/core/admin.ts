@@ -1,4 +1,4 @@
-import { getApps, initializeApp } from 'firebase-admin/app';
+import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import type { Auth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -9,10 +9,14 @@ export interface AdminClients {
   firestore: Firestore;
 }
 
-/** Connects to the project named by the Admin SDK's environment variables. */
-export function createAdminClients(): AdminClients {
-  const app = initializeApp(undefined, `vaaro-${getApps().length}`);
-  const firestore = getFirestore(app);
-  firestore.settings({ ignoreUndefinedProperties: true });
-  return { auth: getAuth(app), firestore };
+let clients: AdminClients | undefined;
+
+/** The process's clients for the project that the Admin SDK's environment variables name. */
+export function getAdminClients(): AdminClients {
+  if (!clients) {
+    const app = initializeApp();
+    clients = { auth: getAuth(app), firestore: getFirestore(app) };
+    clients.firestore.settings({ ignoreUndefinedProperties: true });
+  }
+  return clients;
 }

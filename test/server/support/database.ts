@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { DEV_PROJECT_ID } from '@dev/ports';
-import { createAdminClients } from '@functions/core/admin';
+import { getAdminClients } from '@functions/core/admin';
 import { getCollections } from '@functions/core/documents';
 import { buildReport } from '@test/builders/report';
 import { buildStation } from '@test/builders/station';
 
-export const { auth, firestore } = createAdminClients();
+export const { auth, firestore } = getAdminClients();
 export const collections = getCollections(firestore);
 
 export async function clearEmulators() {

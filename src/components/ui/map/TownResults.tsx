@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { Banner, Chip, Section } from '@/components/ui/primitives';
+import { Banner, Chip, ChipScroller, Section } from '@/components/ui/primitives';
 import { SkeletonList } from '@/components/ui/skeletons/SkeletonList';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { DestinationSearchState } from '@/hooks/useDestinationSearch';
 import { useAppStore } from '@/hooks/useRuntime';
 import type { Destination } from '@domain/trips/callables';
@@ -30,17 +29,11 @@ export function TownResults({ search }: { search: DestinationSearchState }): Rea
       {destinations.length === 0 ? (
         <SkeletonList rowCount={1} rowHeight={MIN_TOUCH_SIZE} />
       ) : (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroller}
-          contentContainerStyle={styles.chips}
-        >
+        <ChipScroller>
           {destinations.map((town) => (
             <TownChip key={`${town.name},${town.lat},${town.lng}`} town={town} />
           ))}
-        </ScrollView>
+        </ChipScroller>
       )}
     </Section>
   );
@@ -60,8 +53,3 @@ function TownChip({ town }: { town: Destination }): ReactNode {
   const label = nearestTown ? t('map.search.townNear', { name, town: nearestTown.name }) : name;
   return <Chip icon="map-marker-outline" label={label} onPress={showTown} />;
 }
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SPACING.lg },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-});

@@ -5,6 +5,7 @@ export { Button } from './Button';
 export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { Chip } from './Chip';
+export { ChipScroller } from './ChipScroller';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DiscardGuard } from './DiscardGuard';
 export { EmptyState } from './EmptyState';

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip, Section } from '@/components/ui/primitives';
-import { SPACING } from '@/constants/layout';
+import { Chip, ChipScroller, Section } from '@/components/ui/primitives';
 import { getPresetVehicle } from '@/hooks/trip/useTripVehicle';
 import type { VehicleFormApi } from '@/hooks/trip/useVehicleForm';
 import type { VehicleFields } from '@domain/trips/vehicle';
@@ -24,22 +22,11 @@ export function PresetChips({ form }: { form: VehicleFormApi }): ReactNode {
 
   return (
     <Section title={t('saved.form.presets')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScroller>
         {presets.map((preset) => (
           <Chip key={preset.name} label={preset.name} onPress={() => applyPreset(preset)} />
         ))}
-      </ScrollView>
+      </ChipScroller>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SPACING.lg },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-});
