@@ -1,5 +1,6 @@
 import { getDistanceKm } from '@domain/geo/coordinates';
 import type { ReportContent } from '@domain/reports/report';
+import { isAlwaysOpen } from '@domain/stations/openingHours';
 import type { Station } from '@domain/stations/station';
 
 import { ASHRAM_ROAD_STATION } from './generateStations';
@@ -58,12 +59,15 @@ const SCENARIOS: Record<string, ReportTemplate[]> = {
   unreported: [],
 };
 
-/** Reports that show every pin state in central Ahmedabad, and a mix of them elsewhere. */
+/**
+ * Reports that show every pin state in central Ahmedabad, and a mix of them elsewhere. They stay
+ * recent through the night, so only stations that never close get any.
+ */
 export function generateReports(stations: Station[]): SampleReport[] {
   const random = createRandom(SEED);
   const scenarios = Object.values(SCENARIOS);
   return stations
-    .filter(({ status }) => status === 'active')
+    .filter(({ status, hours }) => status === 'active' && isAlwaysOpen(hours))
     .sort((a, b) => getDistanceKm(a, ASHRAM_ROAD_STATION) - getDistanceKm(b, ASHRAM_ROAD_STATION))
     .flatMap((station, stationIndex) =>
       (scenarios.at(stationIndex) ?? generateTemplates(random)).map((template) => ({

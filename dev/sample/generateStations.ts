@@ -16,11 +16,8 @@ const CLOSED_PROBABILITY = 0.015;
 const UNVERIFIED_PROBABILITY = 0.05;
 
 const OPERATORS = ['Sample Gas', 'Neelkamal Gas', 'Saras Fuels', 'Kesar Energy', 'Tarang CNG'];
-const OPENING_HOURS = [
-  '24/7',
-  '24/7',
-  '24/7',
-  '24/7',
+const ALWAYS_OPEN_PROBABILITY: Record<StationSite['kind'], number> = { urban: 0.7, highway: 0.95 };
+const OTHER_HOURS = [
   '06:00-23:00',
   '05:00-24:00',
   'Mo-Su 06:00-22:00',
@@ -85,7 +82,7 @@ export function generateStations(count = 1100): Station[] {
     operator: random.pickItem(OPERATORS),
     ...moveClearOfAshramRoad(site, random),
     addressText: generateAddress(site, random),
-    hours: random.pickItem(OPENING_HOURS),
+    hours: generateHours(site, random),
     status: generateStatus(random),
     updatedAt: UPDATED_AT,
   }));
@@ -102,6 +99,10 @@ function generateAddress({ kind, locality }: StationSite, random: Random): strin
   return [random.pickItem(ADDRESS_PREFIXES[kind]), locality.name, locality.cityName]
     .filter(Boolean)
     .join(', ');
+}
+
+function generateHours({ kind }: StationSite, random: Random): string | undefined {
+  return random.getBoolean(ALWAYS_OPEN_PROBABILITY[kind]) ? '24/7' : random.pickItem(OTHER_HOURS);
 }
 
 function generateStatus(random: Random): Station['status'] {

@@ -8,8 +8,8 @@ import type { Random } from './random';
 const SEED = 24;
 const HISTORY_PROBABILITY = 0.6;
 
-/** Hours 0–5 have too few reports for a typical wait. */
-const NIGHT_MINUTES = [null, null, null, null, null, null];
+/** Hours 0–5 at an average station. */
+const NIGHT_MINUTES = [4, 3, 3, 2, 2, 3];
 /** Hours 6–23 at an average station. */
 const WEEKDAY_MINUTES = [5, 8, 14, 18, 15, 9, 6, 5, 5, 6, 8, 14, 22, 26, 20, 12, 7, 5];
 const WEEKEND_MINUTES = [3, 5, 7, 10, 14, 15, 12, 8, 7, 8, 11, 15, 18, 19, 17, 13, 9, 5];
@@ -28,7 +28,7 @@ function generateStationWaits(random: Random): TypicalWaits {
   const scaleMinutes = (minutes: number): number =>
     Math.round(minutes * demandFactor * random.getNumber(0.85, 1.15));
   return {
-    weekday: [...NIGHT_MINUTES, ...WEEKDAY_MINUTES.map(scaleMinutes)],
-    weekend: [...NIGHT_MINUTES, ...WEEKEND_MINUTES.map(scaleMinutes)],
+    weekday: [...NIGHT_MINUTES, ...WEEKDAY_MINUTES].map(scaleMinutes),
+    weekend: [...NIGHT_MINUTES, ...WEEKEND_MINUTES].map(scaleMinutes),
   };
 }
