@@ -1,9 +1,8 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +25,12 @@ interface SheetProps {
   canSwipeToClose?: boolean;
 }
 
+/**
+ * The transparent `BottomSheet` fills its container, and flexbox puts the panel at the bottom. With
+ * dynamic sizing, a resize such as the keyboard's can leave the footer below the screen.
+ */
+const SNAP_POINTS = ['100%'];
+
 /** The body of a route with `SHEET_OPTIONS`. As a route, it is the first thing that Back closes. */
 export function Sheet({
   title,
@@ -39,50 +44,49 @@ export function Sheet({
   const { goBack } = useNavigation();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const bottomInset = useBottomInset();
-  // The container shrinks when the keyboard opens, and the sheet with it.
-  const [maxHeight, setMaxHeight] = useState(useWindowDimensions().height - paddingTop);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }]}>
-      <Column fill onLayout={({ nativeEvent }) => setMaxHeight(nativeEvent.layout.height)}>
-        <Pressable accessible={false} aria-hidden onPress={goBack} style={styles.backdrop} />
+      <Column fill>
         <BottomSheet
           accessible={false}
           handleComponent={null}
           enablePanDownToClose={canSwipeToClose}
           onClose={goBack}
-          backgroundStyle={styles.background}
+          backgroundComponent={null}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          snapPoints={SNAP_POINTS}
         >
-          <BottomSheetView>
-            <View aria-modal onAccessibilityEscape={goBack} style={{ maxHeight }}>
-              <SheetHandle />
-              <Row gap="sm" style={styles.header}>
-                <Column fill>
-                  <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
-                    {title}
+          <Pressable accessible={false} aria-hidden onPress={goBack} style={styles.backdrop} />
+          <View aria-modal onAccessibilityEscape={goBack} style={styles.panel}>
+            <SheetHandle />
+            <Row gap="sm" style={styles.header}>
+              <Column fill>
+                <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="bodySmall" color="textMuted" numberOfLines={2}>
+                    {subtitle}
                   </Text>
-                  {subtitle ? (
-                    <Text variant="bodySmall" color="textMuted" numberOfLines={2}>
-                      {subtitle}
-                    </Text>
-                  ) : null}
-                </Column>
-                <IconButton
-                  icon="close"
-                  variant="filled"
-                  accessibilityLabel={t('common.actions.close')}
-                  onPress={goBack}
-                />
-              </Row>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomInset }]}
-              >
-                {children}
-              </ScrollView>
-              {footer ? <Footer>{footer}</Footer> : null}
-            </View>
-          </BottomSheetView>
+                ) : null}
+              </Column>
+              <IconButton
+                icon="close"
+                variant="filled"
+                accessibilityLabel={t('common.actions.close')}
+                onPress={goBack}
+              />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomInset }]}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <Footer>{footer}</Footer> : null}
+          </View>
         </BottomSheet>
       </Column>
     </KeyboardAvoidingView>
@@ -92,8 +96,8 @@ export function Sheet({
 const useStyles = createStyleHook(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   backdrop: { flex: 1 },
-  background: {
-    borderRadius: 0,
+  panel: {
+    flexShrink: 1,
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,
     backgroundColor: colors.sheet,
