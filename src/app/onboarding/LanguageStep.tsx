@@ -29,9 +29,7 @@ export function LanguageStep({ progress }: StepProps): ReactNode {
             onPress={() => setLanguage(language)}
           >
             <Row justify="space-between">
-              <Text variant="heading" language={language}>
-                {LANGUAGE_NAMES[language]}
-              </Text>
+              <Text variant="heading">{LANGUAGE_NAMES[language]}</Text>
               <RowIndicator isSelected={language === selectedLanguage} />
             </Row>
           </Card>

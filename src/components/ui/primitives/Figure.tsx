@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ColorName } from '@/constants/colors';
+import { FONT_FAMILIES } from '@/constants/typography';
 
 import { Text } from './Text';
 
@@ -14,11 +15,13 @@ interface FigureProps {
 export function Figure({ value, size, color }: FigureProps): ReactNode {
   return (
     <Text
-      variant="display"
-      language="en"
       color={color}
       maxFontSizeMultiplier={1.4}
-      style={{ fontSize: size, lineHeight: Math.ceil(size * 1.2) }}
+      style={{
+        fontFamily: FONT_FAMILIES.en.heavy,
+        fontSize: size,
+        lineHeight: Math.ceil(size * 1.2),
+      }}
     >
       {value}
     </Text>

@@ -5,6 +5,7 @@ import type { TextInputProps } from 'react-native';
 import { getTextStyle } from '@/constants/typography';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
+import { getFontLanguage } from '@/utils/getFontLanguage';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -13,7 +14,8 @@ export interface InputProps extends TextInputProps {
 /** A borderless text input in the theme's font and colours. Its container shows the focus. */
 export function Input({ style, ...inputProps }: InputProps): ReactNode {
   const { colors, scheme } = useTheme();
-  const { fontFamily, fontSize } = getTextStyle('body', useLanguage());
+  const language = getFontLanguage(inputProps.value, useLanguage());
+  const { fontFamily, fontSize } = getTextStyle('body', language);
   return (
     <TextInput
       placeholderTextColor={colors.textMuted}

@@ -3,14 +3,13 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useTheme';
-import type { Language } from '@domain/language';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
   accessibilityLabel: string;
-  options: readonly { value: Value; label: string; language?: Language }[];
+  options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -35,12 +34,7 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text
-                variant="label"
-                align="center"
-                color={isSelected ? 'text' : 'textMuted'}
-                language={option.language}
-              >
+              <Text variant="label" align="center" color={isSelected ? 'text' : 'textMuted'}>
                 {option.label}
               </Text>
             </View>

@@ -7,27 +7,23 @@ import { getTextStyle } from '@/constants/typography';
 import type { TextVariant } from '@/constants/typography';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
-import type { Language } from '@domain/language';
+import { getFontLanguage } from '@/utils/getFontLanguage';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
-  /** Selects the font for text that is not in the app's language. */
-  language?: Language;
 }
 
 export function Text({
   variant = 'body',
   color = 'text',
   align,
-  language,
   style,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
-  const appLanguage = useLanguage();
-  const textStyle = getTextStyle(variant, language ?? appLanguage);
+  const textStyle = getTextStyle(variant, getFontLanguage(textProps.children, useLanguage()));
   return (
     <NativeText
       maxFontSizeMultiplier={2}

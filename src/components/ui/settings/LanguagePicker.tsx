@@ -7,11 +7,7 @@ import { useAppStore } from '@/hooks/useRuntime';
 import { LANGUAGE_NAMES } from '@/locales/languageNames';
 import { LANGUAGES } from '@domain/language';
 
-const OPTIONS = LANGUAGES.map((value) => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-  language: value,
-}));
+const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function LanguagePicker(): ReactNode {
   const { t } = useTranslation();
