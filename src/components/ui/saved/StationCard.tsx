@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StationRow } from '@/components/ui/map/StationRow';
 import { ListRow } from '@/components/ui/primitives';
-import { useStationName } from '@/hooks/trip/useStationName';
+import { useStationName } from '@/hooks/station/useStationName';
 import { useStation } from '@/hooks/useStation';
 
 interface StationCardProps {

@@ -41,7 +41,7 @@ export function TypicalWaitChart({ day }: { day: TypicalDay }): ReactNode {
       <Row>
         {AXIS_HOURS.filter((hour) => hour >= firstHour).map((hour) => (
           <Column key={hour} fill>
-            <Text variant="caption" language="en" color="textMuted">
+            <Text variant="caption" color="textMuted">
               {formatHour(hour)}
             </Text>
           </Column>

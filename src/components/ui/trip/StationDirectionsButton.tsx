@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/primitives';
-import { useStationName } from '@/hooks/trip/useStationName';
+import { useStationName } from '@/hooks/station/useStationName';
 import { useLinks } from '@/hooks/useLinks';
 import { useStation } from '@/hooks/useStation';
 
