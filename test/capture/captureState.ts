@@ -17,18 +17,21 @@ const ALL_VARIANTS = [LARGE_PHONE, SMALL_PHONE].flatMap((phone) =>
   ),
 );
 
-/** Longer than the sheet and map animations. */
-const SETTLE_DURATION_MS = 600;
+/** Longer than the sheet and map animations that follow a resize. */
+const RESIZE_DURATION_MS = 600;
+const RENDER_DURATION_MS = 150;
 
 /**
  * Saves the current screen as `VARIANT/name.png` in each language, colour scheme and phone size,
  * then restores English. `setLanguage` is for a page outside the app.
  */
 export async function captureState(page: Page, name: string, setLanguage = setAppLanguage) {
+  let previousPhone = null;
   for (const variant of process.env.CAPTURE_QUICK === 'true' ? QUICK_VARIANTS : ALL_VARIANTS) {
     const { language, colorScheme, phone } = variant;
     await applyVariant(page, variant, setLanguage);
-    await page.waitForTimeout(SETTLE_DURATION_MS);
+    await page.waitForTimeout(phone === previousPhone ? RENDER_DURATION_MS : RESIZE_DURATION_MS);
+    previousPhone = phone;
     const directory = `${language}-${colorScheme}-${phone.width}x${phone.height}`;
     await page.screenshot({ path: join(process.env.CAPTURE_DIRECTORY, directory, `${name}.png`) });
   }
