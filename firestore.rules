@@ -2,8 +2,8 @@ rules_version = '2';
 
 // A collection without a `match` block is closed to clients. See docs/access.md.
 //
-// An evaluation error denies the request. So reading a field requires it, a comparison requires a
-// number, and `matches` requires a string; `size()` of the map then rules out extra fields.
+// An evaluation error denies the request. So `map.field` requires the field, a comparison requires
+// a number, and `matches` requires a string. An optional field is read with `map.get`.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isOwner(userId) {
@@ -26,15 +26,25 @@ service cloud.firestore {
       return canChangeDocument() && request.resource.data.userId == request.auth.uid;
     }
 
+    function isInRange(value, min, max) {
+      return value >= min && value <= max;
+    }
+
+    function isPosition(lat, lng) {
+      return math.abs(lat) <= 90 && math.abs(lng) <= 180;
+    }
+
+    // The pattern of domain/documentId.ts.
+    function isDocumentId(id) {
+      return id.matches('[A-Za-z0-9][\\w-]{0,127}');
+    }
+
     // The limits are VEHICLE_LIMITS in domain/trips/vehicle.ts.
-    function isVehicle(vehicle, fieldCount) {
-      return !(false in [
-        vehicle.size() == fieldCount,
-        vehicle.name.matches('(?s).{1,40}'),
-        vehicle.capacityKg >= 3, vehicle.capacityKg <= 20,
-        vehicle.mileageKmPerKg >= 5, vehicle.mileageKmPerKg <= 40,
-        vehicle.reservePct is int, vehicle.reservePct >= 5, vehicle.reservePct <= 40
-      ]);
+    function hasVehicleValues(vehicle) {
+      return vehicle.name.matches('(?s).{1,40}')
+        && isInRange(vehicle.capacityKg, 3, 20)
+        && isInRange(vehicle.mileageKmPerKg, 5, 40)
+        && vehicle.reservePct is int && isInRange(vehicle.reservePct, 5, 40);
     }
 
     match /stations/{stationId} {
@@ -55,105 +65,98 @@ service cloud.firestore {
     }
 
     match /vehicles/{vehicleId} {
+      function isVehicle(vehicle) {
+        let keys = ['userId', 'name', 'capacityKg', 'mileageKmPerKg', 'reservePct'];
+        return vehicle.keys().hasOnly(keys) && hasVehicleValues(vehicle);
+      }
+
       allow read: if isOwner(resource.data.userId);
-      allow create, update: if canSaveDocument() && isVehicle(request.resource.data, 5);
+      allow create, update: if canSaveDocument() && isVehicle(request.resource.data);
       allow delete: if canChangeDocument();
     }
 
-    // A request may evaluate 1,000 expressions. With `&&` and helper functions, a trip exceeds that
-    // at 4 stops; these two forms fit 8:
-    // - `!(false in [a, b])` is `a && b`.
-    // - `math.sqrt(x) <= 100` is `0 <= x <= 10,000`, and `math.sqrt(x) <= 10` is `0 <= x <= 100`.
+    // A request may evaluate 1,000 expressions, and a check on a stop runs 8 times. So the nested
+    // values that the app only displays are checked by key alone.
     match /trips/{tripId} {
-      function isStop(stop, order) {
-        return !(false in [
-          stop.size() == 10,
-          stop.stationId.matches('[\\w-]{1,128}'),
-          stop.order == order,
-          math.sqrt(stop.kmFromStart) <= 100,
-          math.sqrt(stop.distanceFromRouteKm) <= 10,
-          math.sqrt(stop.arrivalFillPct) <= 10,
-          math.sqrt(stop.driveMinutes) <= 100,
-          math.sqrt(stop.expectedWaitMinutes) <= 10,
-          stop.expectedWaitSource.matches('live|typical|default'),
-          stop.warnings.join(',').matches(
-            '((reported_unavailable|earlier_no_gas|low_pressure|closed_on_arrival|unverified)(,|$)){0,5}'),
-          stop.backup == null || !(false in [
-            stop.backup.size() == 2,
-            stop.backup.stationId.matches('[\\w-]{1,128}'),
-            math.sqrt(stop.backup.kmFromStart) <= 100
-          ])
-        ]);
+      function isDistance(km) {
+        return km >= 0 && km <= 10000;
       }
 
-      function isStopList(stops, count) {
-        return !(false in [
-          stops is list,
-          count <= 8,
-          count < 1 || isStop(stops[0], 1),
-          count < 2 || isStop(stops[1], 2),
-          count < 3 || isStop(stops[2], 3),
-          count < 4 || isStop(stops[3], 4),
-          count < 5 || isStop(stops[4], 5),
-          count < 6 || isStop(stops[5], 6),
-          count < 7 || isStop(stops[6], 7),
-          count < 8 || isStop(stops[7], 8)
-        ]);
+      function isLocationName(name) {
+        return name.matches('(?s).{1,120}');
+      }
+
+      function isStop(stop, order, keys) {
+        return stop.keys().hasOnly(keys)
+          && isDocumentId(stop.stationId)
+          && stop.order == order
+          && isDistance(stop.kmFromStart);
+      }
+
+      // Rules have no loops.
+      function isStopList(stops) {
+        let count = stops.size();
+        let keys = [
+          'stationId', 'order', 'kmFromStart', 'distanceFromRouteKm', 'arrivalFillPct',
+          'driveMinutes', 'expectedWaitMinutes', 'expectedWaitSource', 'backup', 'warnings'
+        ];
+        return stops is list && count <= 8
+          && (count < 1 || isStop(stops[0], 1, keys))
+          && (count < 2 || isStop(stops[1], 2, keys))
+          && (count < 3 || isStop(stops[2], 3, keys))
+          && (count < 4 || isStop(stops[3], 4, keys))
+          && (count < 5 || isStop(stops[4], 5, keys))
+          && (count < 6 || isStop(stops[5], 6, keys))
+          && (count < 7 || isStop(stops[6], 7, keys))
+          && (count < 8 || isStop(stops[7], 8, keys));
+      }
+
+      function isVehicleCopy(vehicle) {
+        return vehicle.keys().hasOnly(['name', 'capacityKg', 'mileageKmPerKg', 'reservePct'])
+          && hasVehicleValues(vehicle);
       }
 
       function isGap(gap) {
-        return gap == null || !(false in [
-          gap.size() == 3,
-          math.sqrt(gap.fromKm) <= 100,
-          math.sqrt(gap.toKm) <= 100,
-          math.sqrt(gap.shortfallKm) <= 100
-        ]);
+        return gap.keys().hasOnly(['fromKm', 'toKm', 'shortfallKm'])
+          && isDistance(gap.fromKm) && isDistance(gap.toKm) && isDistance(gap.shortfallKm);
       }
 
-      function isNearestStation(station) {
-        return station == null || !(false in [
-          station.size() == 2,
-          station.stationId.matches('[\\w-]{1,128}'),
-          math.sqrt(station.distanceKm) <= 100
-        ]);
+      function hasRequiredFields(trip) {
+        return trip.createdAt == request.time
+          && (trip.vehicleId == null || isDocumentId(trip.vehicleId))
+          && isPosition(trip.originLat, trip.originLng)
+          && isLocationName(trip.destName)
+          && isPosition(trip.destLat, trip.destLng)
+          && trip.startFillPct is int && isInRange(trip.startFillPct, 0, 100)
+          && isDistance(trip.routeDistanceKm)
+          && isStopList(trip.stops)
+          && trip.status in ['feasible', 'infeasible'];
       }
 
-      function isArrival(arrival) {
-        return arrival == null || !(false in [
-          arrival.size() == 3,
-          math.sqrt(arrival.fillPct) <= 10,
-          isNearestStation(arrival.nearestStation),
-          arrival.canReachNearestStation is bool
-        ]);
+      function hasValidOptionalFields(trip) {
+        return (trip.get('originName', null) == null || isLocationName(trip.originName))
+          && (!('vehicle' in trip) || isVehicleCopy(trip.vehicle))
+          && trip.get('routePolyline', '').toUtf8().size() <= 40000
+          && (trip.get('gap', null) == null || isGap(trip.gap))
+          && trip.get('isTruncated', false) is bool
+          && trip.get('strategy', 'fewest_stops') in ['fewest_stops', 'least_time']
+          && trip.get('avoidsMotorways', false) is bool
+          && trip.get('driveMinutes', 0) >= 0
+          && trip.get('leastTimeSavingMinutes', 0) >= 0
+          && (trip.get('arrival', null) == null
+            || trip.arrival.keys().hasOnly(['fillPct', 'nearestStation', 'canReachNearestStation']))
+          && (trip.get('nearestToOrigin', null) == null
+            || trip.nearestToOrigin.keys().hasOnly(['stationId', 'distanceKm']));
       }
 
       function isTrip(trip) {
-        return !(false in [
-          trip.size() == 23,
-          trip.createdAt == request.time,
-          trip.vehicleId == null || trip.vehicleId.matches('[\\w-]{1,128}'),
-          isVehicle(trip.vehicle, 4),
-          trip.originName == null || trip.originName.matches('(?s).{1,120}'),
-          math.abs(trip.originLat) <= 90,
-          math.abs(trip.originLng) <= 180,
-          trip.destName.matches('(?s).{1,120}'),
-          math.abs(trip.destLat) <= 90,
-          math.abs(trip.destLng) <= 180,
-          trip.startFillPct is int,
-          math.sqrt(trip.startFillPct) <= 10,
-          trip.status.matches('feasible|infeasible'),
-          trip.strategy.matches('fewest_stops|least_time'),
-          math.sqrt(trip.routeDistanceKm) <= 100,
-          trip.routePolyline.toUtf8().size() <= 40000,
-          math.sqrt(trip.driveMinutes) <= 100,
-          trip.avoidsMotorways is bool,
-          isStopList(trip.stops, trip.stops.size()),
-          trip.isTruncated is bool,
-          isGap(trip.gap),
-          math.sqrt(trip.leastTimeSavingMinutes) <= 100,
-          isArrival(trip.arrival),
-          isNearestStation(trip.nearestToOrigin)
-        ]);
+        let keys = [
+          'userId', 'createdAt', 'vehicleId', 'originLat', 'originLng', 'destName', 'destLat',
+          'destLng', 'startFillPct', 'routeDistanceKm', 'stops', 'status',
+          'originName', 'vehicle', 'routePolyline', 'gap', 'isTruncated', 'strategy',
+          'avoidsMotorways', 'driveMinutes', 'leastTimeSavingMinutes', 'arrival', 'nearestToOrigin'
+        ];
+        return trip.keys().hasOnly(keys) && hasRequiredFields(trip) && hasValidOptionalFields(trip);
       }
 
       allow read: if isOwner(resource.data.userId);
@@ -162,23 +165,23 @@ service cloud.firestore {
     }
 
     match /corrections/{correctionId} {
-      // The pattern of domain/documentId.ts, which the moderation callables require.
-      function isDocumentId(id) {
-        return id.matches('[A-Za-z0-9][\\w-]{0,127}');
-      }
-
-      function hasLocation(correction) {
-        return math.abs(correction.lat) <= 90 && math.abs(correction.lng) <= 180;
+      function hasOnlyKindKeys(correction, kindKeys) {
+        let commonKeys = ['userId', 'state', 'createdAt', 'kind', 'text'];
+        return correction.keys().hasOnly(commonKeys.concat(kindKeys));
       }
 
       function hasFieldsOfKind(correction) {
-        let kind = correction.kind;
-        let fieldCount = correction.size();
-        return (kind == 'wrong_location' && fieldCount == 8
-            && isDocumentId(correction.stationId) && hasLocation(correction))
-          || (kind == 'closed' && fieldCount == 6 && isDocumentId(correction.stationId))
-          || (kind == 'new_station' && fieldCount == 7 && hasLocation(correction))
-          || (kind == 'other' && fieldCount == 6
+        return (correction.kind == 'wrong_location'
+            && hasOnlyKindKeys(correction, ['stationId', 'lat', 'lng'])
+            && isDocumentId(correction.stationId) && isPosition(correction.lat, correction.lng))
+          || (correction.kind == 'closed'
+            && hasOnlyKindKeys(correction, ['stationId'])
+            && isDocumentId(correction.stationId))
+          || (correction.kind == 'new_station'
+            && hasOnlyKindKeys(correction, ['lat', 'lng'])
+            && isPosition(correction.lat, correction.lng))
+          || (correction.kind == 'other'
+            && hasOnlyKindKeys(correction, ['stationId'])
             && isDocumentId(correction.stationId) && correction.text.trim() != '');
       }
 
