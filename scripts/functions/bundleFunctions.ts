@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 
@@ -7,8 +8,8 @@ import { buildSignInPage } from './buildSignInPage';
 
 /**
  * Bundles `entryPoint`, the `domain/` modules it imports and the hosted sign-in page into
- * `packageDirectory/dist`, because a deployment uploads that one directory. The server's npm
- * packages stay external.
+ * `packageDirectory/dist`, because a deployment uploads that one directory. A deployment installs
+ * only the dependencies in `functions/package.json`, so any other npm package is bundled too.
  */
 export async function bundleFunctions(
   entryPoint: string,
@@ -16,11 +17,12 @@ export async function bundleFunctions(
   pageEntryPoint = 'functions/src/accounts/browser/index.ts',
 ): Promise<void> {
   const outputDirectory = join(packageDirectory, 'dist');
+  const { dependencies } = JSON.parse(await readFile('functions/package.json', 'utf8'));
   await build({
     entryPoints: [entryPoint],
     outfile: join(outputDirectory, 'index.js'),
     bundle: true,
-    packages: 'external',
+    external: Object.keys(dependencies),
     platform: 'node',
     target: 'node20',
     sourcemap: true,
