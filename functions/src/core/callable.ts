@@ -8,6 +8,7 @@ import { FUNCTIONS_REGION } from '@domain/callables';
 
 import type { ServerContext } from './context';
 import type { UserDocument } from './documents';
+import { parseRequest } from './parseRequest';
 
 /** `maxInstances` bounds both the bill and the Firestore reads of the instance caches. */
 export const FUNCTION_OPTIONS = {
@@ -19,7 +20,7 @@ export const FUNCTION_OPTIONS = {
 // Second-generation functions send responses uncompressed.
 const enableCompression = promisify(compression());
 
-export interface Caller {
+interface Caller {
   userId: string;
   user: UserDocument;
 }
@@ -56,17 +57,6 @@ export function createModeratorCallable<Request, Response>(
   definition: CallableDefinition<Request, Caller, Response>,
 ): Callable<Response> {
   return createCallable(definition, (call) => authorizeModerator(context, call));
-}
-
-/** Throws `invalid-argument` with the path of the first field that does not match `schema`. */
-export function parseRequest<Request>(schema: z.ZodType<Request>, data: unknown): Request {
-  const result = schema.safeParse(data ?? {});
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  throw new HttpsError(
-    'invalid-argument',
-    `${issue.path.join('.') || 'request'}: ${issue.message}`,
-  );
 }
 
 function createCallable<Request, Identity, Response>(

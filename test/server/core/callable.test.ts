@@ -29,6 +29,11 @@ describe('a public callable', () => {
     await expect(callable.run({ data: null })).resolves.toBeNull();
   });
 
+  it('reads an optional field that is null as absent', async () => {
+    const echo = createPublicCallable({ ...definition, handle: async (request) => request });
+    await expect(echo.run({ data: { origin: null } })).resolves.toStrictEqual({});
+  });
+
   it('rejects a malformed request with invalid-argument and the field path', async () => {
     await expect(callable.run({ data: { origin: { lat: 'north' } } })).rejects.toMatchObject({
       code: 'invalid-argument',

@@ -147,6 +147,11 @@ describe('a report sent at 00:05 after 20 reports on the day before', () => {
   });
 });
 
+it('stores a note that ends in half an emoji with a replacement character', async () => {
+  await server.submitReport(driver, { note: 'Long queue 😀'.slice(0, -1) });
+  expect(await readStoredReports()).toMatchObject([{ note: 'Long queue \ufffd' }]);
+});
+
 describe('a repeated reportId', () => {
   const reportId = randomUUID();
   let storedReports;
