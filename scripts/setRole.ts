@@ -6,6 +6,7 @@ import { documentIdSchema } from '@domain/documentId';
 import { getAdminClients } from '@functions/core/admin';
 import { getCollections } from '@functions/core/documents';
 
+import { assertProjectSelected } from './assertProjectSelected';
 import { runCommand } from './runCommand';
 
 const argumentsSchema = z.tuple([documentIdSchema, z.enum(ROLES)]);
@@ -15,6 +16,7 @@ runCommand(async () => {
   if (!data) throw new Error(`Usage: npm run set:role -- UID ${ROLES.join('|')}`);
   const [userId, role] = data;
 
+  assertProjectSelected(process.env);
   const { auth, firestore } = getAdminClients();
   const userReference = getCollections(firestore).users.doc(userId);
   if (!(await userReference.get()).exists) {

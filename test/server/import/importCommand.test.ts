@@ -34,6 +34,12 @@ it('prints only a JSON array and stores nothing with --dry-run', async () => {
   expect(await countStations()).toBe(0);
 });
 
+it('stores nothing when npm consumes --dry-run because the -- separator is missing', async () => {
+  const npmArguments = ['run', 'import:stations', writeInputFile(VALID_CSV), '--dry-run'];
+  await promisify(execFile)('npm', npmArguments);
+  expect(await countStations()).toBe(0);
+});
+
 it('exits with code 1 and stores nothing when one row is invalid', async () => {
   await expect(runImport(`${VALID_CSV}Swapped,72.5,23.1`)).rejects.toMatchObject({
     code: 1,
