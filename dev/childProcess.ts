@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { createWriteStream } from 'node:fs';
 
 interface ServerProcessOptions {
@@ -15,18 +15,51 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+/** The processes that are not ready yet, and that their caller therefore cannot stop. */
+export const startingServers = new Set<RunningServer>();
+
 /** Starts a long-running command. Rejects with its output if it exits before it is ready. */
 export async function startServerProcess(options: ServerProcessOptions): Promise<RunningServer> {
-  const { command, args, cwd, env, readyPattern, logFile } = options;
+  const { command, args, cwd, env } = options;
   // In its own process group the child receives one SIGINT, from `stop`. A second one, from the
   // terminal, would make the Firebase CLI exit without stopping the Firestore emulator.
   const child = spawn(command, args, { cwd, env: { ...process.env, ...env }, detached: true });
-  const exited = new Promise<void>((resolve) => child.once('exit', () => resolve()));
-  const interrupt = (): boolean => child.kill('SIGINT');
-  process.once('exit', interrupt);
+  const server = createRunningServer(child);
+  startingServers.add(server);
+  await waitUntilReady(child, options).finally(() => startingServers.delete(server));
+  return server;
+}
 
+function createRunningServer(child: ChildProcessWithoutNullStreams): RunningServer {
+  const exited = new Promise<void>((resolve) => child.once('exit', () => resolve()));
+  const interruptChild = (): boolean => child.kill('SIGINT');
+  process.once('exit', interruptChild);
+  child.once('exit', () => terminateProcessGroup(child));
+
+  return {
+    async stop() {
+      process.off('exit', interruptChild);
+      interruptChild();
+      await exited;
+    },
+  };
+}
+
+/** A Firebase CLI that is interrupted while it loads the functions leaves a subprocess running. */
+function terminateProcessGroup({ pid }: ChildProcessWithoutNullStreams): void {
+  try {
+    if (pid) process.kill(-pid);
+  } catch {
+    // The group is already empty.
+  }
+}
+
+function waitUntilReady(
+  child: ChildProcessWithoutNullStreams,
+  { command, readyPattern, logFile }: ServerProcessOptions,
+): Promise<void> {
   const log = createWriteStream(logFile);
-  await new Promise<void>((resolve, reject) => {
+  return new Promise((resolve, reject) => {
     let startupOutput = '';
     let isReady = false;
     function handleOutput(chunk: Buffer): void {
@@ -43,12 +76,4 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
       reject(new Error(`${command} exited with code ${code}:\n${startupOutput}`)),
     );
   });
-
-  return {
-    async stop() {
-      process.off('exit', interrupt);
-      interrupt();
-      await exited;
-    },
-  };
 }

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 
 import { runCommand } from '@scripts/runCommand';
 
-import { startServerProcess, type RunningServer } from './childProcess';
+import { startingServers, startServerProcess, type RunningServer } from './childProcess';
 import { getEmulatorDirectory } from './emulators/startEmulators';
 import { EXPO_CLI, OFFLINE_EXPO_ENV } from './expoCli';
 import { getConfiguredPorts } from './ports';
@@ -68,7 +68,7 @@ function getLanAddress(): string {
 }
 
 async function stopServers(): Promise<void> {
-  await Promise.all(servers.splice(0).map((server) => server.stop()));
+  await Promise.all([...servers.splice(0), ...startingServers].map((server) => server.stop()));
 }
 
 let stopped: Promise<void> | undefined;
@@ -80,6 +80,8 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
 
 runCommand(() =>
   startServers().catch(async (error: unknown) => {
+    // A server that is stopped during its start rejects, which is not a failure.
+    if (stopped) return;
     await stopServers();
     throw error;
   }),

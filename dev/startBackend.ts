@@ -4,7 +4,9 @@ import { join } from 'node:path';
 import { getAdminClients } from '@functions/core/admin';
 import { buildGazetteer } from '@scripts/gazetteer/buildGazetteer';
 import { buildRoadData } from '@scripts/roads/buildRoadData';
+import { readStationFile } from '@scripts/stations/readStationFile';
 
+import { assertPortsAvailable } from './assertPortsAvailable';
 import type { RunningServer } from './childProcess';
 import {
   getEmulatorDataDirectory,
@@ -12,6 +14,7 @@ import {
   startEmulators,
 } from './emulators/startEmulators';
 import { seedModeration } from './moderation/seedModeration';
+import { getConfiguredPorts } from './ports';
 import { generateRoads } from './sample/generateRoads';
 import { seedDatabase } from './sample/seedDatabase';
 
@@ -24,6 +27,13 @@ interface BackendOptions {
 
 /** Starts the emulators and resolves once they are seeded. */
 export async function startBackend(options: BackendOptions = {}): Promise<RunningServer> {
+  // The file is read first, so that an error in it does not wait for the emulators.
+  const stationList = options.stationsFile ? await readStationFile(options.stationsFile) : null;
+  stationList?.warnings.forEach((warning) => console.warn(warning));
+
+  // A second start on the same ports would otherwise replace the data files of the first.
+  const { auth, firestore, functions, smtp, inbox } = getConfiguredPorts();
+  await assertPortsAvailable([auth, firestore, functions, smtp, inbox]);
   const outputDirectory = getEmulatorDataDirectory();
   const roadsFile = options.roadsFile ?? (await writeSampleRoads());
   await buildRoadData({ roadsFile, outputDirectory });
@@ -38,8 +48,8 @@ export async function startBackend(options: BackendOptions = {}): Promise<Runnin
 
   try {
     const clients = getAdminClients();
-    reportRefresher = await seedDatabase(clients, options);
-    if (!options.stationsFile) await seedModeration(clients);
+    reportRefresher = await seedDatabase(clients, stationList?.stations);
+    if (!stationList) await seedModeration(clients);
     return { stop: stopBackend };
   } catch (error) {
     await stopBackend();

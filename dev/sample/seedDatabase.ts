@@ -6,7 +6,7 @@ import type { AdminClients } from '@functions/core/admin';
 import type { ServerContext } from '@functions/core/context';
 import { getCollections } from '@functions/core/documents';
 import { saveTypicalWaits } from '@functions/typicalWaits/saveTypicalWaits';
-import { readStationFile } from '@scripts/stations/readStationFile';
+import type { ImportedStation } from '@scripts/stations/parseStation';
 import { saveStations } from '@scripts/stations/saveStations';
 
 import { generateReports } from './generateReports';
@@ -22,10 +22,10 @@ interface ReportRefresher {
   stop(): Promise<void>;
 }
 
-/** Fills empty emulators with the test logins and either `stationsFile` or the sample. */
+/** Fills empty emulators with the test logins and either `importedStations` or the sample. */
 export async function seedDatabase(
   clients: AdminClients,
-  { stationsFile }: { stationsFile?: string } = {},
+  importedStations?: ImportedStation[],
 ): Promise<ReportRefresher> {
   const context = {
     ...clients,
@@ -33,9 +33,8 @@ export async function seedDatabase(
     getCurrentTime: Date.now,
   };
   await seedTestLogins(context);
-  if (stationsFile) {
-    const { stations } = await readStationFile(stationsFile);
-    await saveStations(clients.firestore, stations);
+  if (importedStations) {
+    await saveStations(clients.firestore, importedStations);
     return { stop: async () => {} };
   }
 

@@ -7,7 +7,6 @@ import { refreshReports, seedReports } from '@dev/sample/seedReports';
 import { getWaitLevel } from '@domain/estimates/estimate';
 import { getBoundsAround } from '@domain/geo/bounds';
 import { MINUTE_MS } from '@domain/time';
-import { writeInputFile } from '@test/builders/inputFile';
 import { NOW } from '@test/builders/time';
 import {
   auth,
@@ -62,9 +61,9 @@ describe('the seeded sample', () => {
   });
 });
 
-it('seeds a stations file without sample stations or reports', async () => {
+it('seeds imported stations without sample stations or reports', async () => {
   await clearEmulators();
-  await seedDatabase({ auth, firestore }, { stationsFile: writeInputFile('lat,lng\n23.03,72.57') });
+  await seedDatabase({ auth, firestore }, [{ lat: 23.03, lng: 72.57 }]);
   expect((await collections.stations.get()).size).toBe(1);
   expect((await collections.waitReports.get()).size).toBe(0);
 });
