@@ -80,3 +80,13 @@ describe('planTrip for a guest', () => {
     });
   });
 });
+
+it('returns the whole route as the gap on an empty database', async () => {
+  await clearEmulators();
+  const plan = await planTrip();
+  expect(plan).toMatchObject({
+    status: 'infeasible',
+    gap: { fromKm: 0, toKm: plan.routeDistanceKm },
+    nearestToOrigin: null,
+  });
+});
