@@ -1,5 +1,4 @@
 // Usage: npm run dev -- [--lan] [--stations FILE] [--roads FILE]
-import { networkInterfaces } from 'node:os';
 import { join, relative } from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -8,6 +7,7 @@ import { runCommand } from '@scripts/runCommand';
 import { startingServers, startServerProcess, type RunningServer } from './childProcess';
 import { getEmulatorDirectory } from './emulators/startEmulators';
 import { EXPO_CLI, OFFLINE_EXPO_ENV } from './expoCli';
+import { getLanAddress } from './networkAddresses';
 import { getConfiguredPorts } from './ports';
 import { startBackend } from './startBackend';
 
@@ -57,14 +57,6 @@ function startMetro(
     readyPattern: /Waiting on/i,
     logFile: join(getEmulatorDirectory(), `metro-${entry}.log`),
   });
-}
-
-function getLanAddress(): string {
-  const lanInterface = Object.values(networkInterfaces())
-    .flat()
-    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
-  if (!lanInterface) throw new Error('--lan needs a network interface with an IPv4 address.');
-  return lanInterface.address;
 }
 
 async function stopServers(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Role } from '@domain/accounts/user';
 
-export interface TestLogin {
+interface TestLogin {
   userId: string;
   displayName: string;
   phoneNumber: string;

@@ -6,7 +6,7 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Asia/Kolkata has a fixed UTC offset and no daylight saving time. */
 const KOLKATA_OFFSET_MS = 5.5 * HOUR_MS;
 
-export interface KolkataTime {
+interface KolkataTime {
   /** 0 is Sunday, as in `Date.getDay`. */
   dayOfWeek: number;
   hour: number;

@@ -1,6 +1,6 @@
-import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 
+import { listIpv4Addresses } from '@dev/networkAddresses';
 import { getConfiguredPorts } from '@dev/ports';
 import { APP_REDIRECT_URI } from '@domain/accounts/callables';
 import type { AccountServices, AccountSettings } from '@functions/accounts/accountServices';
@@ -12,7 +12,7 @@ export function createDevAccountServices(): AccountServices {
 
 function readSettings(): AccountSettings {
   const ports = getConfiguredPorts();
-  const hosts = ['localhost', ...getLocalAddresses()];
+  const hosts = ['localhost', ...listIpv4Addresses().map(({ address }) => address)];
   const previewRedirectUris = hosts.map((host) => `http://${host}:${ports.preview}/sign-in`);
   return {
     hashKey: 'development-hash-key',
@@ -23,11 +23,4 @@ function readSettings(): AccountSettings {
     authOrigins: hosts.map((host) => `http://${host}:${ports.auth}`),
     smtp: { url: `smtp://127.0.0.1:${ports.smtp}`, sender: 'Vaaro <sign-in@vaaro.test>' },
   };
-}
-
-/** The loopback and LAN addresses of this machine. */
-function getLocalAddresses(): string[] {
-  return Object.values(networkInterfaces())
-    .flat()
-    .flatMap((network) => (network?.family === 'IPv4' ? network.address : []));
 }

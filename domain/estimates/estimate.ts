@@ -7,7 +7,7 @@ const FRESH_WINDOW_MS = 30 * MINUTE_MS;
 /** The wait assumed for a station with no live estimate and no typical wait. */
 export const DEFAULT_WAIT_MINUTES = 15;
 
-export type Freshness = 'fresh' | 'stale' | 'none';
+type Freshness = 'fresh' | 'stale' | 'none';
 
 /** Selects the colour of a pin or badge: green, amber, red, grey or the no-gas symbol. */
 export type WaitLevel = 'short' | 'medium' | 'long' | 'unknown' | 'no_gas';

@@ -1,6 +1,8 @@
 import { DEFAULT_WAIT_MINUTES } from './estimate';
 
-export type WaitSource = 'live' | 'typical' | 'default';
+export const WAIT_SOURCES = ['live', 'typical', 'default'] as const;
+
+export type WaitSource = (typeof WAIT_SOURCES)[number];
 
 export function getExpectedWait(
   liveMinutes: number | null = null,

@@ -4,7 +4,7 @@ import { rankByFillTime } from './fastestFill';
 import type { RankedStation, WaitSnapshot } from './fastestFill';
 import type { NearbyStation } from './nearestStations';
 
-export type Recommendation =
+type Recommendation =
   | ({ kind: 'atPump' } & NearbyStation)
   /** `nearest`: no available station has a live or a typical wait. */
   | ({ kind: 'fastest' | 'nearest' } & RankedStation)

@@ -37,7 +37,7 @@ export interface StationDetailResponse extends ResponseTimes {
   typicalWaits: TypicalWaits | null;
 }
 
-export interface ReportAcceptance extends ResponseTimes {
+interface ReportAcceptance extends ResponseTimes {
   accepted: true;
   estimate: WaitEstimate;
 }

@@ -1,7 +1,7 @@
 import type { RejectionReason } from './report';
 
 export const MAX_REPORT_DISTANCE_M = 300;
-export const MAX_REPORT_ACCURACY_M = 100;
+const MAX_REPORT_ACCURACY_M = 100;
 
 export type LocationRejectionReason = Extract<
   RejectionReason,

@@ -41,14 +41,17 @@ export const reportSubmissionSchema = reportContentSchema.extend({
 
 export type ReportSubmission = z.infer<typeof reportSubmissionSchema>;
 
-export type RejectionReason =
-  | 'distance_exceeded'
-  | 'low_accuracy'
-  | 'station_rate_limited'
-  | 'daily_rate_limited'
-  | 'expired'
-  | 'station_closed'
-  | 'account_suspended';
+export const REJECTION_REASONS = [
+  'distance_exceeded',
+  'low_accuracy',
+  'station_rate_limited',
+  'daily_rate_limited',
+  'expired',
+  'station_closed',
+  'account_suspended',
+] as const;
+
+export type RejectionReason = (typeof REJECTION_REASONS)[number];
 
 /** A stored report without its coordinates. `userId` is absent after anonymisation. */
 export interface WaitReport extends ReportContent {

@@ -1,15 +1,11 @@
 import * as z from 'zod';
 
+import { REJECTION_REASONS } from './report';
+
 /** The server's rejection reasons, then the app's own. A reason added later reads as `refused`. */
 const failureReasonSchema = z
   .enum([
-    'distance_exceeded',
-    'low_accuracy',
-    'station_rate_limited',
-    'daily_rate_limited',
-    'expired',
-    'station_closed',
-    'account_suspended',
+    ...REJECTION_REASONS,
     'location_unavailable',
     'mocked_location',
     'storage_failed',

@@ -7,9 +7,9 @@ interface TimeRange {
 }
 
 /** The ranges that start on each day of the week; index 0 is Sunday. */
-export type OpeningHours = TimeRange[][];
+type OpeningHours = TimeRange[][];
 
-export type OpenState = 'open' | 'closed' | 'unknown';
+type OpenState = 'open' | 'closed' | 'unknown';
 
 const DAY_MINUTES = 24 * 60;
 const DAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];

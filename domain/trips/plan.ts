@@ -22,8 +22,15 @@ export const planRequestSchema = z.object({
 
 export type PlanRequest = z.infer<typeof planRequestSchema>;
 
-export type StopWarning =
-  'reported_unavailable' | 'earlier_no_gas' | 'low_pressure' | 'closed_on_arrival' | 'unverified';
+export const STOP_WARNINGS = [
+  'reported_unavailable',
+  'earlier_no_gas',
+  'low_pressure',
+  'closed_on_arrival',
+  'unverified',
+] as const;
+
+export type StopWarning = (typeof STOP_WARNINGS)[number];
 
 export interface PlannedStop {
   stationId: string;

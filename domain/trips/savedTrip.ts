@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
-import { PLAN_STRATEGIES } from './plan';
+import { WAIT_SOURCES } from '@domain/estimates/expectedWait';
+
+import { PLAN_STRATEGIES, STOP_WARNINGS } from './plan';
 import type { PlannedStop } from './plan';
 import type { PlannedTrip } from './plannedTrip';
 import { vehicleFieldsSchema } from './vehicle';
@@ -16,17 +18,9 @@ const stopSchema = z.object({
   arrivalFillPct: z.number(),
   driveMinutes: z.number(),
   expectedWaitMinutes: z.number(),
-  expectedWaitSource: z.enum(['live', 'typical', 'default']),
+  expectedWaitSource: z.enum(WAIT_SOURCES),
   backup: z.object({ stationId: z.string(), kmFromStart: z.number() }).nullable(),
-  warnings: z.array(
-    z.enum([
-      'reported_unavailable',
-      'earlier_no_gas',
-      'low_pressure',
-      'closed_on_arrival',
-      'unverified',
-    ]),
-  ),
+  warnings: z.array(z.enum(STOP_WARNINGS)),
 });
 
 const nearestStationSchema = z.object({ stationId: z.string(), distanceKm: z.number() });

@@ -8,7 +8,7 @@ import { createReportFunctions } from './reports';
 import { createStationData } from './stations/stationData';
 import { createTripFunctions } from './trips';
 
-export interface FunctionServices extends AdminClients {
+interface FunctionServices extends AdminClients {
   getCurrentTime: () => number;
   /** Holds the road graph and the gazetteer that `npm run build:data` writes. */
   dataDirectory: string;

@@ -1,6 +1,7 @@
 import { getDistanceKm } from '@domain/geo/coordinates';
-import type { GazetteerEntry } from '@functions/destinations/gazetteer';
 import { toConsonantKey, toPhoneticKey } from '@domain/phoneticKey';
+import { appendToMultimap } from '@functions/core/multimap';
+import type { GazetteerEntry } from '@functions/destinations/gazetteer';
 
 import type { SourceEntry } from './sourceEntry';
 
@@ -25,9 +26,7 @@ export function mergeEntries(sourceEntries: SourceEntry[]): GazetteerEntry[] {
       continue;
     }
     entries.push(entry);
-    for (const key of new Set(consonantKeys)) {
-      entriesByConsonantKey.set(key, [...(entriesByConsonantKey.get(key) ?? []), entry]);
-    }
+    for (const key of new Set(consonantKeys)) appendToMultimap(entriesByConsonantKey, key, entry);
   }
   return entries;
 }

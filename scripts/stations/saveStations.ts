@@ -9,6 +9,7 @@ import type {
 
 import { MAX_STATION_COUNT } from '@domain/stations/station';
 import { getCollection } from '@functions/core/documents';
+import { hasGrpcStatus } from '@functions/core/grpcStatus';
 
 import { getChanges } from './getChanges';
 import { matchStations } from './matchStations';
@@ -96,7 +97,7 @@ async function commitWrites(firestore: Firestore, writes: Write[]): Promise<void
   try {
     await batch.commit();
   } catch (error) {
-    if ((error as { code?: GrpcStatus }).code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+    if (!hasGrpcStatus(error, [GrpcStatus.FAILED_PRECONDITION])) throw error;
     throw new Error('A station was edited during the import. Run the import again to finish it.', {
       cause: error,
     });

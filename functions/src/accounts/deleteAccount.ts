@@ -2,7 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import type { ServerContext } from '@functions/core/context';
-import { readQueryPages } from '@functions/core/queryPages';
+import { deleteQueryResults } from '@functions/core/queryPages';
 import { anonymizeModerationRecords } from '@functions/moderation/anonymizeModerationRecords';
 import { anonymizeReports } from '@functions/reports/anonymizeReports';
 
@@ -58,10 +58,5 @@ async function deleteOwnedDocuments(
   path: string,
   userId: string,
 ): Promise<void> {
-  const ownDocuments = firestore.collection(path).where('userId', '==', userId).select();
-  for await (const page of readQueryPages(ownDocuments)) {
-    const batch = firestore.batch();
-    page.forEach((document) => batch.delete(document.ref));
-    await batch.commit();
-  }
+  await deleteQueryResults(firestore.collection(path).where('userId', '==', userId).select());
 }

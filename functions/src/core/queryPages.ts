@@ -1,4 +1,10 @@
-import type { Query, QuerySnapshot } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  Query,
+  QuerySnapshot,
+  UpdateData,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 
 const PAGE_SIZE = 500;
 
@@ -19,4 +25,31 @@ export async function* readQueryPages<Document>(
       .get();
     yield page;
   }
+}
+
+/** Applies `update` to every result of `query`. Returns the document count. */
+export function updateQueryResults<Document extends object>(
+  query: Query<Document>,
+  update: UpdateData<Document>,
+): Promise<number> {
+  return writeQueryResults(query, (batch, reference) => batch.update(reference, update));
+}
+
+/** Deletes every result of `query`. Returns the document count. */
+export function deleteQueryResults(query: Query): Promise<number> {
+  return writeQueryResults(query, (batch, reference) => batch.delete(reference));
+}
+
+async function writeQueryResults<Document>(
+  query: Query<Document>,
+  addWrite: (batch: WriteBatch, reference: DocumentReference<Document>) => void,
+): Promise<number> {
+  let documentCount = 0;
+  for await (const page of readQueryPages(query)) {
+    const batch = query.firestore.batch();
+    page.forEach((document) => addWrite(batch, document.ref));
+    await batch.commit();
+    documentCount += page.size;
+  }
+  return documentCount;
 }

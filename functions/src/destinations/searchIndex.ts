@@ -23,7 +23,7 @@ interface Match {
   cost: number;
 }
 
-export interface SearchIndex {
+interface SearchIndex {
   byPhoneticKey: SearchableMap<Match[]>;
   byConsonantKey: SearchableMap<Match[]>;
 }

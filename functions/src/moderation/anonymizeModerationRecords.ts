@@ -1,8 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import type { DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '@functions/core/context';
-import { readQueryPages } from '@functions/core/queryPages';
+import { deleteQueryResults, updateQueryResults } from '@functions/core/queryPages';
 
 import { getModerationCollections } from './documents';
 
@@ -17,23 +16,10 @@ export async function anonymizeModerationRecords(
 ): Promise<void> {
   const { flags, corrections, actions } = getModerationCollections(context.firestore);
   await Promise.all([
-    writeResults(flags.where('userId', '==', userId), (batch, flag) => batch.delete(flag)),
-    writeResults(corrections.where('userId', '==', userId), (batch, correction) =>
-      batch.update(correction, { userId: FieldValue.delete() }),
-    ),
-    writeResults(actions.where('moderatorId', '==', userId), (batch, action) =>
-      batch.update(action, { moderatorId: FieldValue.delete() }),
-    ),
+    deleteQueryResults(flags.where('userId', '==', userId)),
+    updateQueryResults(corrections.where('userId', '==', userId), { userId: FieldValue.delete() }),
+    updateQueryResults(actions.where('moderatorId', '==', userId), {
+      moderatorId: FieldValue.delete(),
+    }),
   ]);
-}
-
-async function writeResults(
-  query: Query,
-  addWrite: (batch: WriteBatch, reference: DocumentReference) => void,
-): Promise<void> {
-  for await (const { docs } of readQueryPages(query)) {
-    const batch = query.firestore.batch();
-    for (const { ref } of docs) addWrite(batch, ref);
-    await batch.commit();
-  }
 }

@@ -2,9 +2,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import type { ServerContext } from '@functions/core/context';
+import { updateQueryResults } from '@functions/core/queryPages';
 
 import { getRateLimitReference } from './rateLimitDocument';
-import { updateReports } from './reportDocuments';
 
 /**
  * Removes the user id, coordinates and note from every report of `userId`. Idempotent.
@@ -14,7 +14,7 @@ import { updateReports } from './reportDocuments';
  */
 export async function anonymizeReports(context: ServerContext, userId: string): Promise<void> {
   const ownReports = context.collections.waitReports.where('userId', '==', userId);
-  const reportCount = await updateReports(ownReports, {
+  const reportCount = await updateQueryResults(ownReports, {
     userId: FieldValue.delete(),
     reportLat: FieldValue.delete(),
     reportLng: FieldValue.delete(),

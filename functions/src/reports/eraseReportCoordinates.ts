@@ -3,8 +3,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { DAY_MS } from '@domain/time';
 import type { ServerContext } from '@functions/core/context';
-
-import { updateReports } from './reportDocuments';
+import { updateQueryResults } from '@functions/core/queryPages';
 
 const COORDINATE_RETENTION_MS = 30 * DAY_MS;
 
@@ -16,7 +15,7 @@ export async function eraseReportCoordinates(context: ServerContext): Promise<vo
     .orderBy('createdAt')
     .orderBy('reportLat');
   // `updatedAt` stays: no cache holds coordinates, and every instance would reread a day's reports.
-  const reportCount = await updateReports(expiredReports, {
+  const reportCount = await updateQueryResults(expiredReports, {
     reportLat: FieldValue.delete(),
     reportLng: FieldValue.delete(),
   });

@@ -5,6 +5,7 @@ import { computeNoGasReportedAt } from '@domain/estimates/noGas';
 import type { WaitReport } from '@domain/reports/report';
 import type { ServerContext } from '@functions/core/context';
 import type { StationStateDocument } from '@functions/core/documents';
+import { hasGrpcStatus } from '@functions/core/grpcStatus';
 
 import { queryAcceptedReports, toWaitReport } from './reportDocuments';
 
@@ -16,7 +17,7 @@ type StateSnapshot = DocumentSnapshot<StationStateDocument>;
  */
 const MAX_ATTEMPT_COUNT = 2;
 
-const CONFLICT_CODES: unknown[] = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
+const CONFLICT_STATUSES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
 
 export function getNoGasReportedAt(state: StateSnapshot): number | null {
   return state.data()?.noGasReportedAt?.toMillis() ?? null;
@@ -67,8 +68,7 @@ async function compareAndSetState(
     else await state.ref.create(fields);
     return true;
   } catch (error) {
-    if (error instanceof Error && 'code' in error && CONFLICT_CODES.includes(error.code))
-      return false;
+    if (hasGrpcStatus(error, CONFLICT_STATUSES)) return false;
     throw error;
   }
 }

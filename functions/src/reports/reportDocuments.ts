@@ -1,11 +1,10 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import type { Query, QueryDocumentSnapshot, UpdateData } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { ESTIMATE_WINDOW_MS } from '@domain/estimates/estimate';
 import type { WaitReport } from '@domain/reports/report';
 import type { ServerContext } from '@functions/core/context';
 import type { ReportDocument } from '@functions/core/documents';
-import { readQueryPages } from '@functions/core/queryPages';
 
 export function toWaitReport(snapshot: QueryDocumentSnapshot<ReportDocument>): WaitReport {
   const document = snapshot.data();
@@ -39,19 +38,4 @@ export function restrictToEstimateWindow(
   now: number,
 ): Query<ReportDocument> {
   return reports.where('createdAt', '>', Timestamp.fromMillis(now - ESTIMATE_WINDOW_MS));
-}
-
-/** Applies `update` to every result of `query`, one batch a page. Returns the report count. */
-export async function updateReports(
-  query: Query<ReportDocument>,
-  update: UpdateData<ReportDocument>,
-): Promise<number> {
-  let reportCount = 0;
-  for await (const page of readQueryPages(query)) {
-    const batch = query.firestore.batch();
-    page.forEach((report) => batch.update(report.ref, update));
-    await batch.commit();
-    reportCount += page.size;
-  }
-  return reportCount;
 }
