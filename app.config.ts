@@ -12,6 +12,7 @@ import {
   BLOCKED_ANDROID_PERMISSIONS,
   withoutUnusedIosCapabilities,
 } from './plugins/permissions';
+import { withAdvanceBasedTextWidth } from './plugins/withAdvanceBasedTextWidth';
 import { CAR_PROGUARD_RULES, withCarDisplay } from './plugins/withCarDisplay';
 import { withoutCarDisplay } from './plugins/withoutCarDisplay';
 
@@ -77,4 +78,6 @@ const config: ExpoConfig = {
 const withCarSetting = settings.isCarDisplayEnabled ? withCarDisplay : withoutCarDisplay;
 
 // Plugins that are applied here edit the native files after those in `plugins`.
-export default withRequiredSettings(withCarSetting(withoutUnusedIosCapabilities(config)), settings);
+const phoneConfig = withoutUnusedIosCapabilities(withAdvanceBasedTextWidth(config));
+
+export default withRequiredSettings(withCarSetting(phoneConfig), settings);

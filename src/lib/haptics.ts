@@ -1,9 +1,15 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import { logError } from './logError';
 
 export function playTapHaptic(): void {
-  Haptics.selectionAsync().catch((error: unknown) => logError('Tap haptic', error));
+  // On Android, `selectionAsync` runs the motor for 50 ms, even with touch feedback switched off.
+  const feedback =
+    Platform.OS === 'android'
+      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+      : Haptics.selectionAsync();
+  feedback.catch((error: unknown) => logError('Tap haptic', error));
 }
 
 export function playResultHaptic(result: 'success' | 'error'): void {

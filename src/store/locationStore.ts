@@ -15,8 +15,10 @@ interface LocationState {
   hasFixFailed: boolean;
   /** Takes one new fix and returns it, or `null` if there is none. Never prompts or rejects. */
   refreshPosition(): Promise<LocationFix | null>;
-  /** Shows the system prompt, and starts a fix if it is accepted. */
+  /** Shows the system prompts that a fix needs, if any, and starts a fix if it is permitted. */
   requestPermission(): Promise<PermissionStatus>;
+  /** `refreshPosition` after those prompts. Call it only in response to a press. */
+  requestPosition(): Promise<LocationFix | null>;
 }
 
 export type LocationStore = StoreApi<LocationState>;
@@ -50,6 +52,11 @@ export function createLocationStore({ location }: Services): LocationStore {
       set({ permission });
       if (permission === 'granted') void get().refreshPosition();
       return permission;
+    },
+
+    async requestPosition() {
+      await get().requestPermission();
+      return get().refreshPosition();
     },
   }));
 }

@@ -18,10 +18,9 @@ export function useLocateAction(onLocated: (position: Coordinates) => void): Loc
   const { openSystemSettings } = useLinks();
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      const { permission, requestPermission, refreshPosition } = location.getState();
+      const { permission, requestPosition } = location.getState();
       if (permission === 'denied') return openSystemSettings();
-      if (permission !== 'granted') await requestPermission();
-      const fix = await refreshPosition();
+      const fix = await requestPosition();
       if (fix) onLocated(fix);
       else showErrorToast(t('corrections.pin.noLocation'));
     },

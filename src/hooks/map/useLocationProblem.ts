@@ -15,7 +15,6 @@ export function useLocationProblem(): LocationProblem | null {
   const requestLocationAccess = useLocationAccess();
   const permission = useAppStore('location', (state) => state.permission);
   const hasNoFix = useAppStore('location', (state) => state.hasFixFailed && !state.position);
-  const refreshPosition = useAppStore('location', (state) => state.refreshPosition);
 
   if (permission === 'denied' || permission === 'undetermined') {
     const actionKey = permission === 'denied' ? 'openSettings' : 'allowLocation';
@@ -27,6 +26,6 @@ export function useLocationProblem(): LocationProblem | null {
   if (!hasNoFix) return null;
   return {
     message: t('map.location.noFix'),
-    action: { label: t('common.actions.retry'), onPress: () => void refreshPosition() },
+    action: { label: t('common.actions.retry'), onPress: requestLocationAccess },
   };
 }

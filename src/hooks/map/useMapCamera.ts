@@ -43,10 +43,10 @@ export function useMapCamera(
   }
 
   async function locateDriver(): Promise<void> {
-    const { permission, refreshPosition } = location.getState();
+    const { permission, requestPosition } = location.getState();
     if (permission !== 'granted') return requestLocationAccess();
     centerMap(position);
-    const fix = await refreshPosition();
+    const fix = await requestPosition();
     if (!fix) showErrorToast(t('map.location.noFix'));
     else if (!position || getDistanceKm(position, fix) > RECENTER_DISTANCE_KM) centerMap(fix);
   }

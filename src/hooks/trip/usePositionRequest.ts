@@ -13,14 +13,10 @@ interface PositionRequest {
 }
 
 export function usePositionRequest(): PositionRequest {
-  const { permission, hasFixFailed, requestPermission, refreshPosition } = useAppStore(
-    'location',
-    (state) => state,
-  );
+  const { permission, hasFixFailed, requestPosition } = useAppStore('location', (state) => state);
   const { mutate, isPending, isError } = useMutation({
     async mutationFn(): Promise<Coordinates> {
-      if (permission !== 'granted') await requestPermission();
-      const fix = await refreshPosition();
+      const fix = await requestPosition();
       if (!fix) throw new Error('No location fix is available');
       return { lat: fix.lat, lng: fix.lng };
     },

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
 
+import { logError } from '@/lib/logError';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 
 import type { LocationFix, LocationProvider } from './locationProvider';
@@ -12,7 +13,12 @@ const MAX_FIX_AGE_MS = 5 * MINUTE_MS;
 
 export const expoLocationProvider: LocationProvider = {
   getPermissionStatus: () => Location.getForegroundPermissionsAsync().then(toPermissionStatus),
-  requestPermission: () => Location.requestForegroundPermissionsAsync().then(toPermissionStatus),
+
+  async requestPermission() {
+    const permission = toPermissionStatus(await requestPrecisePermission());
+    if (permission === 'granted') await requestLocationServices();
+    return permission;
+  },
 
   async getLastKnownFix() {
     const position = await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS });
@@ -33,6 +39,22 @@ export const expoLocationProvider: LocationProvider = {
     return toLocationFix(position);
   },
 };
+
+/** Skips a needless request, which would pause the Android activity and so restart every poll. */
+async function requestPrecisePermission(): Promise<Location.PermissionResponse> {
+  const response = await Location.getForegroundPermissionsAsync();
+  const isPrecise = response.granted && response.android?.accuracy !== 'coarse';
+  return isPrecise ? response : Location.requestForegroundPermissionsAsync();
+}
+
+/** Shows Android's dialog for the location switch if it is off. iOS has no such dialog. */
+async function requestLocationServices(): Promise<void> {
+  try {
+    if (!(await Location.hasServicesEnabledAsync())) await Location.enableNetworkProviderAsync();
+  } catch (error) {
+    logError('Enabling location services', error);
+  }
+}
 
 function toLocationFix({ coords, mocked }: Location.LocationObject): LocationFix {
   return {

@@ -11,6 +11,7 @@ export interface LocationFix extends Coordinates {
 
 export interface LocationProvider {
   getPermissionStatus(): Promise<PermissionStatus>;
+  /** On Android it also offers to make an approximate permission precise, and to switch location on. */
   requestPermission(): Promise<PermissionStatus>;
   /** A fix from the last few minutes, without waiting for the receiver. */
   getLastKnownFix(): Promise<LocationFix | null>;

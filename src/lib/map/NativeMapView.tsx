@@ -58,6 +58,8 @@ function MapInstance({
   }
 
   function handleReady(): void {
+    // Android is ready again whenever its screen returns, with the camera saved when it left.
+    if (isReady) return fitRequestedBounds(false);
     setIsReady(true);
     // Apple Maps sends no region event for its initial region.
     onBoundsChange?.(requestedBounds.current ?? initialBounds);

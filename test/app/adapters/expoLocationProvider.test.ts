@@ -8,6 +8,9 @@ jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location').Accuracy,
   getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
 }));
 
 function mockPosition({ accuracy = 12, ...fields } = {}) {
@@ -57,4 +60,46 @@ it('rejects after 15 s when the library never answers', async () => {
   const fix = expoLocationProvider.getCurrentFix();
   jest.advanceTimersByTime(15_000);
   await expect(fix).rejects.toThrow('timed out');
+});
+
+describe('requestPermission', () => {
+  function mockDevice({ granted = true, accuracy = 'fine', hasServices = true } = {}) {
+    const response = { granted, android: { accuracy } };
+    Location.getForegroundPermissionsAsync.mockResolvedValue(response);
+    Location.requestForegroundPermissionsAsync.mockResolvedValue(response);
+    Location.hasServicesEnabledAsync.mockResolvedValue(hasServices);
+  }
+
+  beforeEach(() => jest.clearAllMocks());
+
+  it('shows no prompt with a precise permission and location switched on', async () => {
+    mockDevice();
+    await expoLocationProvider.requestPermission();
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+    expect(Location.enableNetworkProviderAsync).not.toHaveBeenCalled();
+  });
+
+  it('prompts again with an approximate permission', async () => {
+    mockDevice({ accuracy: 'coarse' });
+    await expoLocationProvider.requestPermission();
+    expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('offers to switch location on when it is off', async () => {
+    mockDevice({ hasServices: false });
+    await expoLocationProvider.requestPermission();
+    expect(Location.enableNetworkProviderAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('returns "granted" when that offer is declined', async () => {
+    mockDevice({ hasServices: false });
+    Location.enableNetworkProviderAsync.mockRejectedValueOnce(new Error('Unsatisfied settings'));
+    expect(await expoLocationProvider.requestPermission()).toBe('granted');
+  });
+
+  it('makes no such offer when the permission is refused', async () => {
+    mockDevice({ granted: false, hasServices: false });
+    await expoLocationProvider.requestPermission();
+    expect(Location.enableNetworkProviderAsync).not.toHaveBeenCalled();
+  });
 });

@@ -116,6 +116,22 @@ describe('camera', () => {
     expect(onBoundsChange.mock.calls).toEqual([[BOUNDS], [OTHER_BOUNDS]]);
   });
 
+  test('a repeated ready event does not replace the reported bounds', () => {
+    const onBoundsChange = jest.fn();
+    renderReadyMap({ onBoundsChange });
+    sendMapEvent('regionChangeComplete', OTHER_REGION);
+    sendMapEvent('mapReady');
+    expect(onBoundsChange).toHaveBeenLastCalledWith(OTHER_BOUNDS);
+  });
+
+  test('a repeated ready event fits the bounds requested while the map was covered', () => {
+    const ref = createRef();
+    renderReadyMap({ ref });
+    act(() => ref.current.showBounds(OTHER_BOUNDS));
+    sendMapEvent('mapReady');
+    expect(fitToCoordinates).toHaveBeenLastCalledWith(OTHER_CORNERS, { animated: false });
+  });
+
   test('dark mode creates a new map at the current region', () => {
     renderReadyMap();
     sendMapEvent('regionChangeComplete', OTHER_REGION);

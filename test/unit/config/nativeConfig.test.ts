@@ -111,6 +111,13 @@ describe('by default', () => {
     });
   });
 
+  it('turns off bounds-based text width for every Android text view', () => {
+    const getStyle = (name) =>
+      AndroidConfig.Styles.getStylesGroupAsObject(configs.on.android.styles, { name });
+    expect(getStyle('AppTheme')['android:textViewStyle']).toBe('@style/AppTextView');
+    expect(getStyle('AppTextView')).toEqual({ 'android:useBoundsForWidth': 'false' });
+  });
+
   it('is a point-of-interest app on Android Auto', () => {
     expect(getCarCategory(configs.on)).toBe('poi');
   });

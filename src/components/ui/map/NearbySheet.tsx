@@ -52,6 +52,7 @@ function SheetHeader(): ReactNode {
             {t('map.nearMe')}
           </Text>
           <SegmentedControl
+            isContentSized
             accessibilityLabel={t('map.list.sortLabel')}
             options={SORT_ORDERS.map((value) => ({ value, label: t(`map.list.${value}`) }))}
             value={sortOrder}

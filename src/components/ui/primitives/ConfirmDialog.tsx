@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView } from 'react-native';
+import { Keyboard, Modal, ScrollView } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useTheme';
@@ -38,6 +38,9 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  // While an input has the focus, a scroll view uses the first tap to dismiss the keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onCancel}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.container}>

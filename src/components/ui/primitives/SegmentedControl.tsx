@@ -12,6 +12,8 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For a control inside a row, where Yoga would let growing segments take the whole line. */
+  isContentSized?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -19,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isContentSized = false,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -31,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isContentSized && styles.growing]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="label" align="center" color={isSelected ? 'text' : 'textMuted'}>
@@ -47,7 +50,8 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.xl, backgroundColor: colors.fill },
-  target: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
+  target: { flexShrink: 1, padding: SPACING.xs },
+  growing: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -31,6 +31,9 @@ interface SheetProps {
  */
 const SNAP_POINTS = ['100%'];
 
+/** By default the swipe starts in any direction as early as a scroll does, and can pre-empt it. */
+const SWIPE_START_OFFSET = 16;
+
 /** The body of a route with `SHEET_OPTIONS`. As a route, it is the first thing that Back closes. */
 export function Sheet({
   title,
@@ -50,6 +53,7 @@ export function Sheet({
       <Column fill>
         <BottomSheet
           accessible={false}
+          activeOffsetY={SWIPE_START_OFFSET}
           handleComponent={null}
           enablePanDownToClose={canSwipeToClose}
           onClose={goBack}

@@ -13,6 +13,8 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
+  /** React Native implements this for `View` but not for `Text`. */
+  'aria-live'?: 'polite';
 }
 
 export function Text({
@@ -20,6 +22,7 @@ export function Text({
   color = 'text',
   align,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
@@ -27,6 +30,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      accessibilityLiveRegion={liveRegion}
       {...textProps}
       style={[textStyle, { color: colors[color], textAlign: align }, style]}
     />

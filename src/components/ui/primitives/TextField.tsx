@@ -49,6 +49,8 @@ export function TextField({
       <Row gap="sm" style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
         <Input
           aria-label={label}
+          // iOS does not scroll a multiline input clear of the keyboard if it can scroll itself.
+          scrollEnabled={false}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

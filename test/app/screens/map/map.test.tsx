@@ -265,3 +265,16 @@ describe('card', () => {
     expect(await screen.findByRole('button', { name: 'Send report' })).toBeOnTheScreen();
   });
 });
+
+test.each(['Try again', 'Show my location'])(
+  'with location switched off, "%s" shows the system prompt and then finds the driver',
+  async (name) => {
+    const { location } = (await renderMap({ position: null, permission: 'granted' })).services;
+    location.requestPermission.mockImplementation(async () => {
+      location.position = DRIVER_POSITION;
+      return 'granted';
+    });
+    await pressControl(name);
+    expect(screen.getByText('Fastest fill near you')).toBeOnTheScreen();
+  },
+);
