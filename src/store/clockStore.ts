@@ -15,7 +15,8 @@ interface ClockState extends z.infer<typeof schema> {
   /** The server's time at the latest tick. Ages use it, so a wrong phone clock does no harm. */
   now: number;
   updateNow(): void;
-  setServerTime(serverTime: number): void;
+  /** `requestedAt` is the phone's time when it sent the request that returned `serverTime`. */
+  setServerTime(serverTime: number, requestedAt: number): void;
 }
 
 export type ClockStore = PersistedStore<ClockState>;
@@ -23,11 +24,18 @@ export type ClockStore = PersistedStore<ClockState>;
 export function createClockStore({ storage }: Services, device: DeviceStore): ClockStore {
   const store = createPersistedStore<ClockState>(
     { storage, name: 'clock', version: 1, schema },
-    (set) => ({
+    (set, get) => ({
       serverOffsetMs: 0,
       now: Date.now(),
       updateNow: () => set(({ serverOffsetMs }) => ({ now: Date.now() + serverOffsetMs })),
-      setServerTime: (now) => set({ now, serverOffsetMs: now - Date.now() }),
+
+      setServerTime(serverTime, requestedAt) {
+        // A suspended app can receive a response hours late, so it only bounds the offset.
+        const minOffsetMs = serverTime - Date.now();
+        const maxOffsetMs = serverTime - requestedAt;
+        const serverOffsetMs = Math.max(minOffsetMs, Math.min(maxOffsetMs, get().serverOffsetMs));
+        set({ now: Date.now() + serverOffsetMs, serverOffsetMs });
+      },
     }),
   );
 

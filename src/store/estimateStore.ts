@@ -32,7 +32,7 @@ const schema = z.object({
   updatedAt: z.number().nullable(),
 });
 
-export type EstimatesByStationId = Readonly<Record<string, WaitEstimate | undefined>>;
+type EstimatesByStationId = Readonly<Record<string, WaitEstimate | undefined>>;
 
 interface EstimateState {
   /** Aged to the clock. Only stations with a wait or a no-gas state have an entry. */
@@ -43,7 +43,11 @@ interface EstimateState {
   /** Never rejects: a failure keeps the cached values and sets `hasPollFailed`. */
   pollEstimates(bounds: Bounds): Promise<void>;
   /** Stores the estimates of a response, except where a later read is already stored. */
-  applyEstimates(estimates: readonly WaitEstimate[], times: ResponseTimes): void;
+  applyEstimates(
+    estimates: readonly WaitEstimate[],
+    times: ResponseTimes,
+    requestedAt: number,
+  ): void;
 }
 
 export type EstimateStore = PersistedStore<EstimateState>;
@@ -63,12 +67,14 @@ export function createEstimateStore(
       hasPollFailed: false,
 
       async pollEstimates(bounds) {
+        const requestedAt = Date.now();
         try {
           const response = await backend.callFunction('getWaitEstimates', { bounds });
           const { estimates, serverTime } = response;
           get().applyEstimates(
             [...getWithdrawnEstimates(bounds, estimates), ...estimates],
             response,
+            requestedAt,
           );
           set({ updatedAt: serverTime, hasPollFailed: false });
         } catch (error) {
@@ -77,19 +83,24 @@ export function createEstimateStore(
         }
       },
 
-      applyEstimates(estimates, { serverTime, readAt }) {
-        clock.getState().setServerTime(serverTime);
+      applyEstimates(estimates, { serverTime, readAt }, requestedAt) {
+        clock.getState().setServerTime(serverTime, requestedAt);
         const newerEstimates = estimates.filter(
           ({ stationId }) => readAt >= (readAtByStationId.get(stationId) ?? 0),
         );
         for (const { stationId } of newerEstimates) readAtByStationId.set(stationId, readAt);
-        mergeEstimates(newerEstimates);
+        mergeEstimates(ageEstimates(newerEstimates));
       },
     }),
   );
 
   function listEstimates(): WaitEstimate[] {
     return Object.values(store.getState().estimatesByStationId).flatMap((value) => value ?? []);
+  }
+
+  function ageEstimates(estimates: readonly WaitEstimate[]): WaitEstimate[] {
+    const { now } = clock.getState();
+    return estimates.map((estimate) => ageEstimate(estimate, now));
   }
 
   /** A station inside `bounds` that a poll omits has no estimate, as after a report is hidden. */
@@ -115,8 +126,6 @@ export function createEstimateStore(
     if (hasChanges) store.setState({ estimatesByStationId: merged });
   }
 
-  clock.subscribe(({ now }) =>
-    mergeEstimates(listEstimates().map((estimate) => ageEstimate(estimate, now))),
-  );
+  clock.subscribe(() => mergeEstimates(ageEstimates(listEstimates())));
   return store;
 }

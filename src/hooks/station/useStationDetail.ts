@@ -20,8 +20,9 @@ export function useStationDetail(stationId: string): StationDetailQuery {
   const { data, error, refetch } = useQuery({
     queryKey: getQueryKey(stationId),
     async queryFn() {
+      const requestedAt = Date.now();
       const response = await backend.callFunction('getStationDetail', { stationId });
-      estimates.getState().applyEstimates([response.estimate], response);
+      estimates.getState().applyEstimates([response.estimate], response, requestedAt);
       return response;
     },
   });

@@ -22,10 +22,11 @@ export async function sendReport(
   { userId, capturedAt, ...submission }: QueuedReport,
 ): Promise<ReportResult | null> {
   const ids = { reportId: submission.reportId, stationId: submission.stationId, userId };
+  const requestedAt = Date.now();
   try {
     const response = await backend.callFunction('submitReport', submission);
     if (response.accepted) {
-      estimates.getState().applyEstimates([response.estimate], response);
+      estimates.getState().applyEstimates([response.estimate], response, requestedAt);
       return { ...ids, failure: null };
     }
     const { rejectionReason: reason, retryAt } = response;

@@ -90,6 +90,17 @@ it('keeps a new estimate fresh on a phone whose clock is 3 hours ahead', async (
   expect(getEstimate(stores).freshness).toBe('fresh');
 });
 
+it('marks an estimate stale when its response is delivered after a 40 min suspension', async () => {
+  function getWaitEstimates() {
+    jest.setSystemTime(NOW + 40 * MINUTE_MS);
+    return { serverTime: NOW, readAt: NOW, estimates: [buildEstimate()] };
+  }
+  const { stores, services } = await startRuntime();
+  services.backend.callables.getWaitEstimates = getWaitEstimates;
+  await refreshWaits(stores, bounds);
+  expect(getEstimate(stores).freshness).toBe('stale');
+});
+
 it('requests typical waits once within their hour', async () => {
   const { stores, services } = await startAfterPoll();
   await refreshWaits(stores, bounds);
