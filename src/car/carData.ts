@@ -14,7 +14,7 @@ const MAX_DATA_AGE_MS = 90 * SECOND_MS;
 const POLL_MARGIN_KM = 5;
 
 /** The data of one car connection. */
-export interface CarData {
+interface CarData {
   getSnapshot(): CarSnapshot;
   /** Starts a poll and a location fix. Neither waits for the other, or for an earlier refresh. */
   refresh(): void;

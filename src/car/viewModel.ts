@@ -3,10 +3,11 @@
 import type { TFunction } from 'i18next';
 
 import type { CarRow } from '@/lib/car/carDisplay';
-import { formatAge, formatDistance, formatWait, joinParts } from '@/utils/format';
+import type { StationSyncStatus } from '@/store/stationStore';
+import { formatAge, formatDistance, joinParts } from '@/utils/format';
 import { formatHours } from '@/utils/formatHours';
 import { formatOfflineLabel } from '@/utils/formatOfflineLabel';
-import { formatWaitSummary } from '@/utils/formatWaitSummary';
+import { formatTypicalWait, formatWaitSummary } from '@/utils/formatWaitSummary';
 import { getDistanceKm } from '@domain/geo/coordinates';
 import { getLocalizedName, type Language } from '@domain/language';
 import type { WaitSnapshot } from '@domain/nearby/fastestFill';
@@ -22,7 +23,7 @@ const RANKS = ['first', 'second', 'third', 'fourth', 'fifth'] as const;
 export interface CarSnapshot extends CarLocation, WaitSnapshot {
   language: Language;
   stations: readonly Station[];
-  stationSyncStatus: 'loading' | 'ready' | 'failed';
+  stationSyncStatus: StationSyncStatus;
   isOffline: boolean;
   /** The server time of the latest successful poll. */
   updatedAt: number | null;
@@ -80,8 +81,7 @@ function formatStationWait(t: TFunction, snapshot: CarSnapshot, station: Station
   if (getOpenState(station.hours, snapshot.now) === 'closed') {
     return joinParts(t('common.station.closedNow'), estimate && formatWaitSummary(t, estimate));
   }
-  if (estimate || typicalMinutes === undefined) return formatWaitSummary(t, estimate);
-  return t('common.wait.usually', { wait: formatWait(t, typicalMinutes) });
+  return estimate ? formatWaitSummary(t, estimate) : formatTypicalWait(t, typicalMinutes);
 }
 
 function formatListStatus(t: TFunction, snapshot: CarSnapshot): string {

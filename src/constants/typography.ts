@@ -2,9 +2,9 @@ import type { TextStyle } from 'react-native';
 
 import type { Language } from '@domain/language';
 
-export type FontWeight = 'regular' | 'bold' | 'heavy';
+type FontWeight = 'regular' | 'bold' | 'heavy';
 
-export const TEXT_VARIANTS = {
+const TEXT_VARIANTS = {
   display: { fontSize: 28, weight: 'heavy' },
   title: { fontSize: 24, weight: 'heavy' },
   heading: { fontSize: 20, weight: 'heavy' },

@@ -15,12 +15,14 @@ const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 /** Covers writes that were still committing during the previous sync. */
 const SYNC_OVERLAP_MS = MINUTE_MS;
 
+export type StationSyncStatus = 'loading' | 'ready' | 'failed';
+
 interface StationState {
   /** Every station, closed ones included. The array changes only when a station does. */
   stations: readonly Station[];
   stationsById: ReadonlyMap<string, Station>;
   /** The outcome of the latest sync. `stations` holds the cached copy in every state. */
-  syncStatus: 'loading' | 'ready' | 'failed';
+  syncStatus: StationSyncStatus;
   /** Fetches the stations changed since the previous sync. Never rejects. */
   syncStations(): Promise<void>;
   syncStationsIfStale(): Promise<void>;

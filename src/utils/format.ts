@@ -55,3 +55,7 @@ export function formatDate(time: number): string {
 export function formatTime(time: number, now: number): string {
   return lightFormat(time, isSameDay(time, now) ? 'HH:mm' : 'dd/MM HH:mm');
 }
+
+export function formatHour(hour: number): string {
+  return `${String(hour).padStart(2, '0')}:00`;
+}

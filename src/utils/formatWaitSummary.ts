@@ -21,3 +21,9 @@ export function formatWaitSummary(t: TFunction, estimate: WaitEstimate | undefin
   const wait = t('common.wait.estimateOf', { wait: formatWait(t, estimate.minutes) });
   return joinParts(wait, formatPumpWarning(t, estimate));
 }
+
+/** The caption of a station without a live estimate: "Usually 15 min", or "No recent update". */
+export function formatTypicalWait(t: TFunction, typicalMinutes: number | undefined): string {
+  if (typicalMinutes === undefined) return t('common.wait.noRecentUpdate');
+  return t('common.wait.usually', { wait: formatWait(t, typicalMinutes) });
+}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorBanner, ListRow, Section, Sheet } from '@/components/ui/primitives';
 import { useFlagReport } from '@/hooks/corrections/useFlagReport';
-import { useStationName } from '@/hooks/station/useStationName';
+import { useStationName } from '@/hooks/useStationName';
 import { FLAG_REASONS } from '@domain/moderation/flag';
 import type { FlagReason } from '@domain/moderation/flag';
 

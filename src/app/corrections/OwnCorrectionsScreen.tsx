@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OwnCorrectionCard } from '@/components/ui/corrections/OwnCorrectionCard';
-import { QueryList } from '@/components/ui/corrections/QueryList';
-import { EmptyState, Screen, ScreenHeader } from '@/components/ui/primitives';
+import { EmptyState, QueryList, Screen, ScreenHeader } from '@/components/ui/primitives';
 import { useOwnCorrections } from '@/hooks/corrections/useOwnCorrections';
-import { useStationSync } from '@/hooks/corrections/useStationSync';
+import { useStationSync } from '@/hooks/useStationSync';
 
 export function OwnCorrectionsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StationRow } from '@/components/ui/map/StationRow';
 import { Column, Sheet } from '@/components/ui/primitives';
+import { StationRow } from '@/components/ui/wait/StationRow';
 import { useAppStore } from '@/hooks/useRuntime';
 
 /** Lists stations that are too close together for the map to separate. */

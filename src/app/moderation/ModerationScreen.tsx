@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListFilter } from '@/components/ui/moderation/ListFilter';
 import { ModerationList } from '@/components/ui/moderation/ModerationList';
 import { Button, Screen, ScreenHeader } from '@/components/ui/primitives';
-import { useStationSync } from '@/hooks/corrections/useStationSync';
+import { useStationSync } from '@/hooks/useStationSync';
 import type { ModerationListName } from '@domain/moderation/callables';
 
 export function ModerationScreen(): ReactNode {

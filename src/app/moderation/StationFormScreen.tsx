@@ -23,14 +23,14 @@ export function StationFormScreen({
   if (stationId && !station) {
     return (
       <Screen header={header}>
-        <MissingStation />
+        <StationSyncState />
       </Screen>
     );
   }
   return <StationForm header={header} station={station} correction={correction} />;
 }
 
-function MissingStation(): ReactNode {
+function StationSyncState(): ReactNode {
   const syncStatus = useAppStore('stations', (state) => state.syncStatus);
   const syncStations = useAppStore('stations', (state) => state.syncStations);
   if (syncStatus === 'loading') return <SkeletonList />;

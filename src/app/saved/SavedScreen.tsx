@@ -6,7 +6,7 @@ import { Screen, SegmentedControl, TabHeader } from '@/components/ui/primitives'
 import { FavoriteList } from '@/components/ui/saved/FavoriteList';
 import { SavedTripList } from '@/components/ui/saved/SavedTripList';
 import { VehicleList } from '@/components/ui/saved/VehicleList';
-import { useFavoriteStations } from '@/hooks/trip/useFavoriteStations';
+import { useFavoriteStations } from '@/hooks/useFavoriteStations';
 import { useStores } from '@/hooks/useRuntime';
 import { refreshWaits } from '@/store/coreStores';
 

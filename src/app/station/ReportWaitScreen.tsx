@@ -6,8 +6,8 @@ import { Sheet } from '@/components/ui/primitives';
 import { ReportSheet } from '@/components/ui/report/ReportSheet';
 import { ClosedStation } from '@/components/ui/station/ClosedStation';
 import { MissingStation } from '@/components/ui/station/MissingStation';
-import { useStationName } from '@/hooks/station/useStationName';
 import { useStation } from '@/hooks/useStation';
+import { useStationName } from '@/hooks/useStationName';
 
 type ReportWaitScreenProps = StaticScreenProps<{ stationId: string; isConfirmation?: boolean }>;
 

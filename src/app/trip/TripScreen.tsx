@@ -8,11 +8,11 @@ import { Button, Column, ListRow, Screen, TabHeader, Text } from '@/components/u
 import { EndpointCard } from '@/components/ui/trip/EndpointCard';
 import { FillCard } from '@/components/ui/trip/FillCard';
 import { LocationBanner } from '@/components/ui/trip/LocationBanner';
-import { formatVehicleSpec } from '@/components/ui/trip/tripText';
 import { getVehicleIcon } from '@/components/ui/trip/vehicleIcon';
 import { useTripSubmit } from '@/hooks/trip/useTripSubmit';
 import { useTripVehicle } from '@/hooks/trip/useTripVehicle';
 import { useAppStore } from '@/hooks/useRuntime';
+import { formatVehicleSpec } from '@/utils/formatTrip';
 
 const MIN_INTRODUCTION_WINDOW_HEIGHT = 790;
 

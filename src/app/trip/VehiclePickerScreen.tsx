@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader, Section, Text } from '@/components/ui/primitives';
 import { OwnVehicleOptions } from '@/components/ui/trip/OwnVehicleOptions';
 import { VehicleOption } from '@/components/ui/trip/VehicleOption';
-import { getPresetVehicle } from '@/hooks/trip/useTripVehicle';
+import { getPresetVehicle } from '@/utils/getPresetVehicle';
 import { PRESET_IDS } from '@domain/trips/vehiclePresets';
 
 export function VehiclePickerScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { LabelledAction } from '@/components/ui/primitives/Banner';
-import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { useLocationAccessAction } from '@/hooks/useLocationAccessAction';
 import { useAppStore } from '@/hooks/useRuntime';
 
 interface LocationProblem {
@@ -12,20 +12,12 @@ interface LocationProblem {
 /** Why the driver has no position, and the remedy. `null` with a position or while awaiting one. */
 export function useLocationProblem(): LocationProblem | null {
   const { t } = useTranslation();
-  const requestLocationAccess = useLocationAccess();
+  const action = useLocationAccessAction();
   const permission = useAppStore('location', (state) => state.permission);
   const hasNoFix = useAppStore('location', (state) => state.hasFixFailed && !state.position);
 
   if (permission === 'denied' || permission === 'undetermined') {
-    const actionKey = permission === 'denied' ? 'openSettings' : 'allowLocation';
-    return {
-      message: t(`map.location.${permission}`),
-      action: { label: t(`common.actions.${actionKey}`), onPress: requestLocationAccess },
-    };
+    return { message: t(`map.location.${permission}`), action };
   }
-  if (!hasNoFix) return null;
-  return {
-    message: t('map.location.noFix'),
-    action: { label: t('common.actions.retry'), onPress: requestLocationAccess },
-  };
+  return hasNoFix ? { message: t('map.location.noFix'), action } : null;
 }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { useLocationAccessAction } from '@/hooks/useLocationAccessAction';
 import { useAppStore, useStores } from '@/hooks/useRuntime';
 import type { MapHandle } from '@/lib/map/mapView';
 import { showErrorToast } from '@/lib/toast';
@@ -29,7 +29,7 @@ export function useMapCamera(
 ): MapCamera {
   const { t } = useTranslation();
   const { location } = useStores();
-  const requestLocationAccess = useLocationAccess();
+  const requestLocationAccess = useLocationAccessAction().onPress;
   const stations = useAppStore('stations', (state) => state.stations);
   const searchedPosition = useAppStore('map', (state) => state.searchedPosition);
   const isLocationChecked = useAppStore(

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { getStationDetailKey } from '@/hooks/station/useStationDetail';
 import type { ReportStateRequest } from '@domain/moderation/callables';
 
 import { useModerationAction } from './useModerationAction';
@@ -18,6 +19,6 @@ export function useReportStateAction(
     successMessage: t(`moderation.report.stateChanged.${request.state}`),
     itemId: request.reportId,
     onDecided: () =>
-      void queryClient.invalidateQueries({ queryKey: ['getStationDetail', stationId] }),
+      void queryClient.invalidateQueries({ queryKey: getStationDetailKey(stationId) }),
   });
 }

@@ -28,7 +28,7 @@ export interface ReportForm {
   /** The report was accepted or queued. */
   isSaved: boolean;
   failure: ReportFailure | null;
-  submit(): void;
+  submitForm(): void;
 }
 
 export function useReportForm(station: Station, isConfirmation: boolean): ReportForm {
@@ -69,7 +69,7 @@ export function useReportForm(station: Station, isConfirmation: boolean): Report
     isSubmitting: formState.isSubmitting,
     isSaved,
     failure,
-    submit: () => requireSignIn(() => void validateAndSubmit()),
+    submitForm: () => requireSignIn(() => void validateAndSubmit()),
   };
 }
 

@@ -18,7 +18,7 @@ export function useStationDetail(stationId: string): StationDetailQuery {
   const { backend } = useServices();
   const { estimates } = useStores();
   const { data, error, refetch } = useQuery({
-    queryKey: getQueryKey(stationId),
+    queryKey: getStationDetailKey(stationId),
     async queryFn() {
       const requestedAt = Date.now();
       const response = await backend.callFunction('getStationDetail', { stationId });
@@ -40,11 +40,11 @@ function useRefetchOnAcceptedReport(stationId: string): void {
   useEffect(() => {
     if (!latestAcceptance) return;
     // A request that is already running may have been answered before the report was stored.
-    const filters = { queryKey: getQueryKey(stationId) };
+    const filters = { queryKey: getStationDetailKey(stationId) };
     void queryClient.cancelQueries(filters).then(() => queryClient.refetchQueries(filters));
   }, [latestAcceptance, queryClient, stationId]);
 }
 
-function getQueryKey(stationId: string): string[] {
+export function getStationDetailKey(stationId: string): string[] {
   return ['getStationDetail', stationId];
 }

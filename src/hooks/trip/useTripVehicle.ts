@@ -1,11 +1,9 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { useStores } from '@/hooks/useRuntime';
 import type { VehicleChoice } from '@/store/trip/tripDraftStore';
+import { getPresetVehicle } from '@/utils/getPresetVehicle';
 import type { TripVehicle } from '@domain/trips/plannedTrip';
-import type { VehicleFields } from '@domain/trips/vehicle';
-import { getPresetSpec, type PresetId } from '@domain/trips/vehiclePresets';
 
 import { useOwnedList } from './useOwnedList';
 
@@ -23,8 +21,4 @@ export function useTripVehicle(choice: VehicleChoice | null): TripVehicle | null
     default:
       return null;
   }
-}
-
-export function getPresetVehicle(t: TFunction, presetId: PresetId): VehicleFields {
-  return { ...getPresetSpec(presetId), name: t(`saved.presets.${presetId}`) };
 }

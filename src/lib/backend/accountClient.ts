@@ -12,7 +12,7 @@ export const userProfileSchema = z.object({
   maskedContact: z.string().optional(),
 });
 
-export type UserProfile = z.infer<typeof userProfileSchema>;
+type UserProfile = z.infer<typeof userProfileSchema>;
 
 export interface AccountClient {
   /** Calls `listener` once the stored session has loaded, and on every sign-in and sign-out. */

@@ -39,7 +39,7 @@ const chunkSchema = z.array(rowSchema);
 
 type StationRow = z.infer<typeof rowSchema>;
 
-export interface StationCache {
+interface StationCache {
   stations: readonly Station[];
   /** The server time up to which `stations` is complete. */
   syncedAt: number;

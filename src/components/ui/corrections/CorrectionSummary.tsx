@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, IconTile, Row, Text } from '@/components/ui/primitives';
-import { useStationName } from '@/hooks/station/useStationName';
+import { Column, IconTile, Quote, Row, Text } from '@/components/ui/primitives';
 import { useAgeText } from '@/hooks/useAgeText';
+import { useStationName } from '@/hooks/useStationName';
 import { joinParts } from '@/utils/format';
 import { getCorrectedStationId } from '@domain/moderation/correction';
 import type { PendingCorrection } from '@domain/moderation/correction';
 
 import { CORRECTION_ICONS } from './correctionIcons';
-import { Quote } from './Quote';
 
 export function CorrectionSummary({ correction }: { correction: PendingCorrection }): ReactNode {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField, ListRow, Section } from '@/components/ui/primitives';
-import { useStationName } from '@/hooks/station/useStationName';
 import { useStation } from '@/hooks/useStation';
+import { useStationName } from '@/hooks/useStationName';
 import { MAX_CORRECTION_TEXT_LENGTH } from '@domain/moderation/correction';
 import type { CorrectionFields } from '@domain/moderation/correction';
 

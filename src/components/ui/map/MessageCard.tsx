@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button, Column, IconTile, Row, Text, type IconName } from '@/components/ui/primitives';
 import type { LabelledAction } from '@/components/ui/primitives/Banner';
 import type { Tone } from '@/constants/colors';
-import { SPACING } from '@/constants/layout';
-import { useTheme } from '@/hooks/useTheme';
 
 import { CARD_FONT_SCALE_LIMIT, MapCard } from './MapCard';
 
@@ -35,21 +32,3 @@ export function MessageCard({ icon, tone, title, message, action }: MessageCardP
     </MapCard>
   );
 }
-
-export function ProgressCard({ label }: { label: string }): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <MapCard>
-      <Row gap="md" accessible role="progressbar" aria-label={label} style={styles.progress}>
-        <ActivityIndicator color={colors.primary} />
-        <Column fill>
-          <Text variant="subheading">{label}</Text>
-        </Column>
-      </Row>
-    </MapCard>
-  );
-}
-
-const styles = StyleSheet.create({
-  progress: { padding: SPACING.xs },
-});

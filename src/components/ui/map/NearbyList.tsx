@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Button, Column, Text } from '@/components/ui/primitives';
+import { StationRow } from '@/components/ui/wait/StationRow';
 import { SPACING } from '@/constants/layout';
 import { useAddStationAction } from '@/hooks/map/useAddStationAction';
 import { useNearbyRows } from '@/hooks/map/useNearbyRows';
+import { useRefreshControlProps } from '@/hooks/useRefreshControlProps';
 import { useAppStore, useStores } from '@/hooks/useRuntime';
 import { useTabBarClearance } from '@/hooks/useTabBarClearance';
 import { refreshNearby } from '@/store/map/refreshNearby';
@@ -18,7 +19,6 @@ import { DEFAULT_WAIT_MINUTES } from '@domain/estimates/estimate';
 import type { Station } from '@domain/stations/station';
 
 import { NearbyEmptyState } from './NearbyEmptyState';
-import { StationRow } from './StationRow';
 
 export function NearbyList({ stations }: { stations: readonly Station[] }): ReactNode {
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ export function NearbyList({ stations }: { stations: readonly Station[] }): Reac
   const sortOrder = useAppStore('map', (state) => state.sortOrder);
   const filters = useAppStore('map', (state) => state.filters);
   const rows = useNearbyRows(stations);
-  const refresh = useMutation({ mutationFn: () => refreshNearby(stores) });
+  const refreshProps = useRefreshControlProps(() => refreshNearby(stores));
   const openStation = useCallback(
     (stationId: string) => navigation.navigate('StationDetail', { stationId }),
     [navigation],
@@ -45,8 +45,7 @@ export function NearbyList({ stations }: { stations: readonly Station[] }): Reac
         </View>
       )}
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={refresh.isPending}
-      onRefresh={() => refresh.mutate()}
+      refreshControl={<RefreshControl {...refreshProps} />}
       ListHeaderComponent={hasRows && sortOrder === 'fastest' ? FastestExplanation : null}
       ListEmptyComponent={NearbyEmptyState}
       ListFooterComponent={hasRows ? ListFooter : null}

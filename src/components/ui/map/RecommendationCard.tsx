@@ -12,7 +12,8 @@ import { getRecommendation } from '@domain/nearby/recommendation';
 
 import { AtPumpCard } from './AtPumpCard';
 import { FastestFillCard } from './FastestFillCard';
-import { MessageCard, ProgressCard } from './MessageCard';
+import { MessageCard } from './MessageCard';
+import { ProgressCard } from './ProgressCard';
 
 /** Where to fill, or why there is no answer yet. Memoised, so that a pan does not rank again. */
 export const RecommendationCard = memo(function RecommendationCard(): ReactNode {

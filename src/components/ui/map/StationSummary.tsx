@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { Column, Text, Touchable } from '@/components/ui/primitives';
 import { WaitTile } from '@/components/ui/wait/WaitTile';
 import { SPACING } from '@/constants/layout';
-import { useStationText } from '@/hooks/map/useStationText';
 import { useEstimate } from '@/hooks/useStation';
+import { useStationText } from '@/hooks/useStationText';
 import { joinParts } from '@/utils/format';
 import type { Station } from '@domain/stations/station';
 

@@ -1,8 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryList } from '@/components/ui/corrections/QueryList';
-import { Button, EmptyState } from '@/components/ui/primitives';
+import { Button, EmptyState, QueryList } from '@/components/ui/primitives';
 import { useModerationList } from '@/hooks/moderation/useModerationList';
 import type { ModerationListItems, ModerationListName } from '@domain/moderation/callables';
 

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Quote } from '@/components/ui/corrections/Quote';
-import { Column, Row, Text } from '@/components/ui/primitives';
-import { useStationName } from '@/hooks/station/useStationName';
+import { Column, Quote, Row, Text } from '@/components/ui/primitives';
 import { useAgeText } from '@/hooks/useAgeText';
+import { useStationName } from '@/hooks/useStationName';
 import { formatWait, joinParts } from '@/utils/format';
 import type { ReportContent } from '@domain/reports/report';
 

@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'danger' | 'dangerText' | 'text';
+type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'danger' | 'text';
 
 interface ButtonProps {
   label: string;
@@ -33,7 +33,6 @@ const VARIANT_COLORS: Record<ButtonVariant | 'disabled', ButtonColors> = {
   secondary: { foreground: 'primaryText', background: 'primaryTint' },
   neutral: { foreground: 'text', background: 'fill' },
   danger: { foreground: 'onDanger', background: 'danger' },
-  dangerText: { foreground: 'errorText' },
   text: { foreground: 'primaryText' },
   disabled: { foreground: 'textMuted', background: 'fill' },
 };

@@ -9,11 +9,10 @@ import { Text } from './Text';
 
 interface HeaderProps {
   title: string;
-  trailing?: ReactNode;
 }
 
 /** The header of a pushed screen: a back button and a centred title. */
-export function ScreenHeader({ title, trailing }: HeaderProps): ReactNode {
+export function ScreenHeader({ title }: HeaderProps): ReactNode {
   return (
     <Row gap="sm" style={styles.header}>
       <BackButton variant="filled" />
@@ -26,19 +25,18 @@ export function ScreenHeader({ title, trailing }: HeaderProps): ReactNode {
       >
         {title}
       </Text>
-      <View style={styles.trailing}>{trailing}</View>
+      <View style={styles.spacer} />
     </Row>
   );
 }
 
 /** The header of a tab: a large title. */
-export function TabHeader({ title, trailing }: HeaderProps): ReactNode {
+export function TabHeader({ title }: HeaderProps): ReactNode {
   return (
     <Row gap="sm" style={styles.header}>
       <Text variant="display" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
         {title}
       </Text>
-      {trailing}
     </Row>
   );
 }
@@ -46,5 +44,5 @@ export function TabHeader({ title, trailing }: HeaderProps): ReactNode {
 const styles = StyleSheet.create({
   header: { minHeight: 64, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   title: { flex: 1 },
-  trailing: { minWidth: MIN_TOUCH_SIZE },
+  spacer: { minWidth: MIN_TOUCH_SIZE },
 });

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useTheme } from '@/hooks/useTheme';
+import { useRefreshControlProps } from '@/hooks/useRefreshControlProps';
 
 interface ScrollBodyProps {
   children: ReactNode;
@@ -13,27 +12,11 @@ interface ScrollBodyProps {
 }
 
 export function ScrollBody({ children, paddingBottom, onRefresh }: ScrollBodyProps): ReactNode {
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function handleRefresh(): void {
-    setIsRefreshing(true);
-    void onRefresh?.().finally(() => setIsRefreshing(false));
-  }
-
-  const refreshControl = onRefresh && (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={handleRefresh}
-      tintColor={colors.primary}
-      colors={[colors.primary]}
-      progressBackgroundColor={colors.card}
-    />
-  );
+  const refreshProps = useRefreshControlProps(onRefresh);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
+      refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       {children}

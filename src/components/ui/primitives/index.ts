@@ -19,6 +19,8 @@ export { IconPoint } from './IconPoint';
 export { IconTile } from './IconTile';
 export { ListRow, RowIndicator } from './ListRow';
 export { MapPanelScreen } from './MapPanelScreen';
+export { QueryList } from './QueryList';
+export { Quote } from './Quote';
 export { Screen } from './Screen';
 export { ScreenHeader, TabHeader } from './ScreenHeader';
 export { SearchHeader } from './SearchHeader';

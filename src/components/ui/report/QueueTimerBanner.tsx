@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '@/components/ui/primitives';
 import { useOpenReportSheet } from '@/hooks/report/useOpenReportSheet';
-import { useStationName } from '@/hooks/station/useStationName';
 import { useAppStore } from '@/hooks/useRuntime';
+import { useStationName } from '@/hooks/useStationName';
 import { formatDuration } from '@/utils/format';
 import { getElapsedMinutes, type QueueTimer } from '@domain/reports/queueTimer';
 

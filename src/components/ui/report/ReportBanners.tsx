@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/primitives';
-import { useStationName } from '@/hooks/station/useStationName';
 import { useAppStore } from '@/hooks/useRuntime';
+import { useStationName } from '@/hooks/useStationName';
 import { joinParts } from '@/utils/format';
+import { formatReportFailure } from '@/utils/formatReportFailure';
 import type { QueuedReport } from '@domain/reports/queuedReport';
 import { MAX_REPORT_AGE_MS } from '@domain/reports/report';
 import type { ReportResult } from '@domain/reports/reportResult';
 
-import { formatReportFailure } from './formatReportFailure';
 import { StatusBanner } from './StatusBanner';
 
 const OUTCOME_STYLES = {

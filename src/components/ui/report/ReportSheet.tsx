@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, DiscardGuard, Sheet } from '@/components/ui/primitives';
 import { useReportForm, type ReportForm } from '@/hooks/report/useReportForm';
 import { useProximity } from '@/hooks/station/useProximity';
-import { useStationName } from '@/hooks/station/useStationName';
 import { useAppStore } from '@/hooks/useRuntime';
 import { useUserId } from '@/hooks/useSession';
+import { useStationName } from '@/hooks/useStationName';
 import { formatWait } from '@/utils/format';
+import { formatReportFailure } from '@/utils/formatReportFailure';
 import type { ReportFormConfig } from '@domain/reports/reportForm';
 import type { Station } from '@domain/stations/station';
 
 import { PumpStatusField } from './ChoiceFields';
-import { formatReportFailure } from './formatReportFailure';
 import { LocationStrip } from './LocationStrip';
 import { OptionalDetails } from './OptionalDetails';
 import { VehicleCountField } from './VehicleCountField';
@@ -65,7 +65,7 @@ function SubmitControls({ form }: { form: ReportForm }): ReactNode {
       <Button
         label={t(isGuest ? 'report.sheet.signInAndSend' : 'report.sheet.send')}
         isLoading={form.isSubmitting || form.isSaved}
-        onPress={form.submit}
+        onPress={form.submitForm}
       />
     </>
   );

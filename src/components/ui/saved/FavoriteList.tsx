@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, EmptyState, Text } from '@/components/ui/primitives';
 import { OfflineBanner } from '@/components/ui/wait/OfflineBanner';
-import { useFavoriteStations } from '@/hooks/trip/useFavoriteStations';
+import { StationCard } from '@/components/ui/wait/StationCard';
+import { useFavoriteStations } from '@/hooks/useFavoriteStations';
 import { useWaitPolling } from '@/hooks/useWaitPolling';
-
-import { StationCard } from './StationCard';
 
 export function FavoriteList(): ReactNode {
   const { t } = useTranslation();

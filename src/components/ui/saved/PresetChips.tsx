@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipScroller, Section } from '@/components/ui/primitives';
-import { getPresetVehicle } from '@/hooks/trip/useTripVehicle';
 import type { VehicleFormApi } from '@/hooks/trip/useVehicleForm';
+import { getPresetVehicle } from '@/utils/getPresetVehicle';
 import type { VehicleFields } from '@domain/trips/vehicle';
 import { toVehicleFormValues } from '@domain/trips/vehicleForm';
 import { PRESET_IDS } from '@domain/trips/vehiclePresets';

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, EmptyState } from '@/components/ui/primitives';
-import { formatGap, formatPlanSummary, formatTripTitle } from '@/components/ui/trip/tripText';
 import { useAppStore, useStores } from '@/hooks/useRuntime';
 import { formatDate, joinParts } from '@/utils/format';
+import { formatGap, formatPlanSummary, formatTripTitle } from '@/utils/formatTrip';
 import { findClosedStop } from '@domain/trips/handOff';
 import type { SavedTrip } from '@domain/trips/savedTrip';
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, EmptyState } from '@/components/ui/primitives';
-import { formatVehicleSpec } from '@/components/ui/trip/tripText';
 import { useStores } from '@/hooks/useRuntime';
 import { formatDistance } from '@/utils/format';
+import { formatVehicleSpec } from '@/utils/formatTrip';
 import { getUsableRangeKm, type VehicleSpec } from '@domain/trips/vehicle';
 
 import { AddVehicleButton } from './AddVehicleButton';

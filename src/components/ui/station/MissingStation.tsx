@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/primitives';
 import { SkeletonList } from '@/components/ui/skeletons/SkeletonList';
 import { useAppStore } from '@/hooks/useRuntime';
+import { useStationSync } from '@/hooks/useStationSync';
 
 /** Shown for a station id that is not in the cache, as when a link arrives before the first sync. */
 export function MissingStation(): ReactNode {
@@ -13,8 +13,8 @@ export function MissingStation(): ReactNode {
   const navigation = useNavigation();
   const syncStatus = useAppStore('stations', (state) => state.syncStatus);
   const syncStations = useAppStore('stations', (state) => state.syncStations);
-  // The station may be newer than the cache. Starting before paint avoids a flash of "not found".
-  useLayoutEffect(() => void syncStations(), [syncStations]);
+  // The station may be newer than the cache.
+  useStationSync();
 
   if (syncStatus === 'loading') return <SkeletonList />;
   if (syncStatus === 'failed') {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/primitives';
-import { useStationName } from '@/hooks/station/useStationName';
 import { useLinks } from '@/hooks/useLinks';
 import { useAppStore, useStores } from '@/hooks/useRuntime';
 import { useEstimate } from '@/hooks/useStation';
+import { useStationName } from '@/hooks/useStationName';
 import { formatTime } from '@/utils/format';
 import { formatWaitSummary } from '@/utils/formatWaitSummary';
 import { buildDirectionsUrl } from '@/utils/googleMapsUrl';

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { Column, MapPanelScreen } from '@/components/ui/primitives';
 import { StationEditLinks } from '@/components/ui/corrections/StationEditLinks';
+import { Column, MapPanelScreen } from '@/components/ui/primitives';
 import { QueueStatus } from '@/components/ui/report/QueueStatus';
+import { OfflineBanner } from '@/components/ui/wait/OfflineBanner';
 import { useProximity } from '@/hooks/station/useProximity';
 import { useStationDetail } from '@/hooks/station/useStationDetail';
 import { useStationMap } from '@/hooks/station/useStationMap';
 import { useEstimate } from '@/hooks/useStation';
 import type { Station } from '@domain/stations/station';
 
-import { CachedDataBanner } from './CachedDataBanner';
 import { ClosedStation } from './ClosedStation';
 import { EstimateCard } from './EstimateCard';
 import { QuickReportActions } from './QuickReportActions';
@@ -46,7 +46,7 @@ export function StationDetail({ station }: { station: Station }): ReactNode {
       ) : (
         <>
           <Column gap="sm">
-            <CachedDataBanner query={query} />
+            <OfflineBanner hasFailed={Boolean(query.error)} updatedAt={query.detail?.serverTime} />
             <EstimateCard stationId={stationId} />
             <QueueStatus stationId={stationId} />
             <QuickReportActions stationId={stationId} proximity={proximity} />

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Column, Row, Text } from '@/components/ui/primitives';
-import { useStationName } from '@/hooks/station/useStationName';
 import { useAppStore } from '@/hooks/useRuntime';
+import { useStationName } from '@/hooks/useStationName';
 import { formatDistance, joinParts } from '@/utils/format';
 import { formatHours } from '@/utils/formatHours';
 import { getOpenState, isAlwaysOpen } from '@domain/stations/openingHours';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Column, Row, Text } from '@/components/ui/primitives';
 import { RADIUS } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useTheme';
-import { formatWait } from '@/utils/format';
+import { formatHour, formatWait } from '@/utils/format';
 import type { TypicalDay } from '@domain/estimates/typicalDay';
 
 const MAX_BAR_HEIGHT = 56;
@@ -15,10 +15,6 @@ const MIN_BAR_HEIGHT = 6;
 const MIN_SCALE_MINUTES = 20;
 const DAYTIME_START_HOUR = 6;
 const AXIS_HOURS = [0, 6, 12, 18];
-
-export function formatHour(hour: number): string {
-  return `${String(hour).padStart(2, '0')}:00`;
-}
 
 /** One bar an hour. A dot and a darker bar mark the current hour. */
 export function TypicalWaitChart({ day }: { day: TypicalDay }): ReactNode {

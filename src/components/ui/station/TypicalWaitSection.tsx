@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { Column, Row, Text } from '@/components/ui/primitives';
 import { SPACING } from '@/constants/layout';
 import { useAppStore } from '@/hooks/useRuntime';
-import { formatWait, joinParts } from '@/utils/format';
+import { formatHour, formatWait, joinParts } from '@/utils/format';
 import { getTypicalDay } from '@domain/estimates/typicalDay';
 import type { TypicalWaits } from '@domain/estimates/typicalWaits';
 import { getKolkataHourStart } from '@domain/time';
 
-import { formatHour, TypicalWaitChart } from './TypicalWaitChart';
+import { TypicalWaitChart } from './TypicalWaitChart';
 
 interface TypicalWaitSectionProps {
   typicalWaits: TypicalWaits;

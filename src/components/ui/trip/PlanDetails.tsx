@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, ButtonRow, Section } from '@/components/ui/primitives';
-import { StationCard } from '@/components/ui/saved/StationCard';
 import { OfflineBanner } from '@/components/ui/wait/OfflineBanner';
+import { StationCard } from '@/components/ui/wait/StationCard';
 import type { PlannedTrip } from '@domain/trips/plannedTrip';
 
 import { HandOffNotice } from './HandOffNotice';

@@ -10,10 +10,10 @@ import { useStores } from '@/hooks/useRuntime';
 import { useWaitPolling } from '@/hooks/useWaitPolling';
 import { refreshWaits } from '@/store/coreStores';
 import { joinParts } from '@/utils/format';
+import { formatGap, formatPlanSummary, formatTripTitle } from '@/utils/formatTrip';
 import type { PlannedTrip, TripInput } from '@domain/trips/plannedTrip';
 
 import { SharePlanButton } from './SharePlanButton';
-import { formatGap, formatPlanSummary, formatTripTitle } from './tripText';
 
 interface PlanLayoutProps {
   input: TripInput;

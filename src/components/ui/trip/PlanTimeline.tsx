@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Text } from '@/components/ui/primitives';
 import { formatDistance, formatDuration, joinParts } from '@/utils/format';
+import { formatGap } from '@/utils/formatTrip';
 import type { Arrival, RouteGap } from '@domain/trips/plan';
 import type { PlannedTrip } from '@domain/trips/plannedTrip';
 
 import { StopItem } from './StopItem';
 import { TimelineDetail, TimelineItem } from './TimelineItem';
-import { formatGap } from './tripText';
 
 export function PlanTimeline({ trip: { input, vehicle, plan } }: { trip: PlannedTrip }): ReactNode {
   const { t } = useTranslation();

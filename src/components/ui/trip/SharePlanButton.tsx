@@ -6,11 +6,10 @@ import { useHandOff } from '@/hooks/trip/useHandOff';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLinks } from '@/hooks/useLinks';
 import { formatDistance } from '@/utils/format';
+import { formatPlanSummary, formatTripTitle } from '@/utils/formatTrip';
 import { buildDirectionsUrl } from '@/utils/googleMapsUrl';
 import { getLocalizedName } from '@domain/language';
 import type { PlannedTrip } from '@domain/trips/plannedTrip';
-
-import { formatPlanSummary, formatTripTitle } from './tripText';
 
 /** Shares the stops and their Google Maps link. Renders nothing for an unsafe plan. */
 export function SharePlanButton({ trip }: { trip: PlannedTrip }): ReactNode {

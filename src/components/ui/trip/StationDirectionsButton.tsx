@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/primitives';
-import { useStationName } from '@/hooks/station/useStationName';
 import { useLinks } from '@/hooks/useLinks';
 import { useStation } from '@/hooks/useStation';
+import { useStationName } from '@/hooks/useStationName';
 
 interface StationDirectionsButtonProps {
   stationId: string;

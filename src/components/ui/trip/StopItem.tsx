@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Row, Text, Touchable } from '@/components/ui/primitives';
 import { WaitTile } from '@/components/ui/wait/WaitTile';
-import { useStationName } from '@/hooks/station/useStationName';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useEstimate, useStation } from '@/hooks/useStation';
+import { useStationName } from '@/hooks/useStationName';
 import { formatDistance, formatWait, joinParts } from '@/utils/format';
 import type { PlannedStop } from '@domain/trips/plan';
 

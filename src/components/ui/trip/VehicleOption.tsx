@@ -6,9 +6,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { Column, IconButton, ListRow, Row } from '@/components/ui/primitives';
 import { useAppStore } from '@/hooks/useRuntime';
 import type { VehicleChoice } from '@/store/trip/tripDraftStore';
+import { formatVehicleSpec } from '@/utils/formatTrip';
 import type { VehicleFields } from '@domain/trips/vehicle';
 
-import { formatVehicleSpec } from './tripText';
 import { getVehicleIcon } from './vehicleIcon';
 
 interface VehicleOptionProps {

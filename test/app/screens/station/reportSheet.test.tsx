@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { SignInScreen } from '@/app/account/SignInScreen';
 import { SECOND_MS } from '@domain/time';
@@ -65,6 +66,29 @@ describe('sending', () => {
     await pressControl('Send report');
     expect(screen.getByText('Say how many vehicles are in the queue.')).toBeOnTheScreen();
     expect(server.reports).toEqual([]);
+  });
+
+  it('puts a field error in a live region', async () => {
+    await renderSheet();
+    await pressControl('15 min', 'radio');
+    await pressControl('Send report');
+    const error = screen.getByText('Say how many vehicles are in the queue.');
+    expect(error).toHaveProp('accessibilityLiveRegion', 'polite');
+  });
+
+  it('dismisses the keyboard when it asks about a typed note', async () => {
+    await renderSheet();
+    await pressControl(/Add details/);
+    fireEvent.changeText(screen.getByLabelText('Note'), 'One nozzle');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await pressControl('Close');
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows the system prompts on "Check again"', async () => {
+    const { services } = await renderSheet({ position: getPosition(50, { accuracyM: 2000 }) });
+    await pressControl('Check again');
+    expect(services.location.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   it('asks before closing with a typed note', async () => {

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { formatTime } from '@/utils/format';
 import type { ReportFailure } from '@domain/reports/reportResult';
 import { MINUTE_MS } from '@domain/time';
+
+import { formatTime } from './format';
 
 export function formatReportFailure(t: TFunction, failure: ReportFailure, now: number): string {
   const message = t(`report.failures.${failure.reason}`);

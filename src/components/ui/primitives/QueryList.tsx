@@ -1,12 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
-import { ErrorBanner, ErrorState } from '@/components/ui/primitives';
 import { SkeletonList } from '@/components/ui/skeletons/SkeletonList';
 import { SPACING } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useRefreshControlProps } from '@/hooks/useRefreshControlProps';
+
+import { ErrorBanner } from './ErrorBanner';
+import { ErrorState } from './ErrorState';
 
 interface QueryListProps<Item> {
   query: { data: Item[] | undefined; error: Error | null; refetch(): Promise<unknown> };
@@ -27,15 +29,10 @@ export function QueryList<Item extends { id: string }>({
   onEndReached,
 }: QueryListProps<Item>): ReactNode {
   const paddingBottom = useBottomInset();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshItems(): void {
-    setIsRefreshing(true);
-    void refetch().finally(() => setIsRefreshing(false));
-  }
+  const refreshProps = useRefreshControlProps(refetch);
 
   const placeholder = error ? (
-    <ErrorState error={error} onRetry={refreshItems} />
+    <ErrorState error={error} onRetry={refreshProps.onRefresh} />
   ) : (
     <SkeletonList rowCount={3} rowHeight={SKELETON_ROW_HEIGHT} />
   );
@@ -43,7 +40,7 @@ export function QueryList<Item extends { id: string }>({
     <>
       {data && error && (
         <View style={styles.banner}>
-          <ErrorBanner error={error} onRetry={refreshItems} />
+          <ErrorBanner error={error} onRetry={refreshProps.onRefresh} />
         </View>
       )}
       <FlashList
@@ -57,8 +54,7 @@ export function QueryList<Item extends { id: string }>({
         )}
         ListEmptyComponent={data ? emptyState : placeholder}
         ListFooterComponent={footer}
-        refreshing={isRefreshing}
-        onRefresh={refreshItems}
+        refreshControl={<RefreshControl {...refreshProps} />}
         onEndReached={onEndReached}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...styles.content, paddingBottom }}

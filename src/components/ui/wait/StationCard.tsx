@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StationRow } from '@/components/ui/map/StationRow';
 import { ListRow } from '@/components/ui/primitives';
-import { useStationName } from '@/hooks/station/useStationName';
 import { useStation } from '@/hooks/useStation';
+import { useStationName } from '@/hooks/useStationName';
+
+import { StationRow } from './StationRow';
 
 interface StationCardProps {
   stationId: string;

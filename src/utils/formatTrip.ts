@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { formatDistance, joinParts } from '@/utils/format';
 import type { RouteGap, TripPlan } from '@domain/trips/plan';
 import { isAtReserve, type VehicleSpec } from '@domain/trips/vehicle';
+
+import { formatDistance, joinParts } from './format';
 
 export function formatTripTitle(t: TFunction, origin: string | null, destination: string): string {
   if (origin === null) return t('trip.plan.titleWithoutOrigin', { destination });

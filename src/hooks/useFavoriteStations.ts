@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
-import { useAppStore } from '@/hooks/useRuntime';
 import { getEnclosingBounds, type Bounds } from '@domain/geo/bounds';
 import type { Station } from '@domain/stations/station';
+
+import { useAppStore } from './useRuntime';
 
 /** `bounds` contains all `stations`, and is `null` when there are none. */
 export function useFavoriteStations(): { stations: Station[]; bounds: Bounds | null } {

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '@/hooks/useLanguage';
-import { useStation } from '@/hooks/useStation';
 import { getLocalizedName } from '@domain/language';
+
+import { useLanguage } from './useLanguage';
+import { useStation } from './useStation';
 
 /** The station's name in the app's language, or a general name while it is not in the cache. */
 export function useStationName(stationId: string): string {

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Text } from '@/components/ui/primitives';
-import { WaitTile } from '@/components/ui/wait/WaitTile';
-import { useStationText } from '@/hooks/map/useStationText';
 import { useEstimate } from '@/hooks/useStation';
+import { useStationText } from '@/hooks/useStationText';
 import { formatDistance, formatDuration, joinParts } from '@/utils/format';
 import type { Station } from '@domain/stations/station';
+
+import { WaitTile } from './WaitTile';
 
 interface StationRowProps {
   station: Station;

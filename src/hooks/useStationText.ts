@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAgeText } from '@/hooks/useAgeText';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useAppStore } from '@/hooks/useRuntime';
-import { useEstimate, useTypicalMinutes } from '@/hooks/useStation';
-import { formatWait, joinParts } from '@/utils/format';
+import { joinParts } from '@/utils/format';
 import { formatHours } from '@/utils/formatHours';
-import { formatPumpWarning, formatWaitSummary } from '@/utils/formatWaitSummary';
+import { formatPumpWarning, formatTypicalWait, formatWaitSummary } from '@/utils/formatWaitSummary';
 import { getWaitLevel } from '@domain/estimates/estimate';
 import { getLocalizedName } from '@domain/language';
 import { getOpenState } from '@domain/stations/openingHours';
 import type { Station } from '@domain/stations/station';
+
+import { useAgeText } from './useAgeText';
+import { useLanguage } from './useLanguage';
+import { useAppStore } from './useRuntime';
+import { useEstimate, useTypicalMinutes } from './useStation';
 
 interface StationText {
   name: string;
@@ -47,9 +48,6 @@ export function useStationText(station: Station): StationText {
       spokenWait: joinParts(closedLabel, formatWaitSummary(t, estimate), age),
     };
   }
-  const waitCaption =
-    typicalMinutes === undefined || isClosedNow
-      ? t('common.wait.noRecentUpdate')
-      : t('common.wait.usually', { wait: formatWait(t, typicalMinutes) });
+  const waitCaption = formatTypicalWait(t, isClosedNow ? undefined : typicalMinutes);
   return { ...text, waitCaption, spokenWait: joinParts(closedLabel, waitCaption) };
 }

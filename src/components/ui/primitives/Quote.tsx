@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/primitives';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useTheme';
+
+import { Text } from './Text';
 
 /** Text that a driver wrote. Renders nothing without `text`. */
 export function Quote({ text }: { text: string | undefined }): ReactNode {
