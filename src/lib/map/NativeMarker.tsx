@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import type { ReactNode } from 'react';
+import { Image, Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 import { MARKER_ASSETS } from '@assets/pins';
@@ -8,7 +9,12 @@ import type { MarkerViewProps } from './mapView';
 import { getMarkerLayout, getMarkerZIndex } from './markerImage';
 import { toLatLng } from './region';
 
-/** Has no child views, because Android clips or drops the bitmaps that it takes of them. */
+/**
+ * Android clips or drops the bitmap that it takes of a marker's child view. iOS needs that child:
+ * it loads the `image` prop through `RCTBridge.currentBridge`, which is nil in React Native 0.86.
+ */
+const USES_CHILD_IMAGE = Platform.OS === 'ios';
+
 export const NativeMarker = memo(function NativeMarker({
   id,
   lat,
@@ -16,18 +22,21 @@ export const NativeMarker = memo(function NativeMarker({
   image,
   accessibilityLabel,
 }: MarkerViewProps): ReactNode {
-  const { height, anchorY } = getMarkerLayout(image);
+  const { width, height, anchorY } = getMarkerLayout(image);
+  const source = MARKER_ASSETS.get(image);
   return (
     <Marker
       identifier={id}
       coordinate={toLatLng({ lat, lng })}
-      image={MARKER_ASSETS.get(image)}
+      image={USES_CHILD_IMAGE ? undefined : source}
       // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
       anchor={{ x: 0.5, y: anchorY / height }}
       centerOffset={{ x: 0, y: height / 2 - anchorY }}
       zIndex={getMarkerZIndex(image)}
       tracksViewChanges={false}
       accessibilityLabel={accessibilityLabel}
-    />
+    >
+      {USES_CHILD_IMAGE && <Image source={source} style={{ width, height }} />}
+    </Marker>
   );
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import { WaitTile } from '@/components/ui/wait/WaitTile';
 import { NativeMapView } from '@/lib/map/NativeMapView';
@@ -33,16 +34,22 @@ function sendMapEvent(name, payload?) {
   fireEvent(screen.getByTestId('map'), name, payload);
 }
 
+/** The source that each platform can draw, from a marker's props. */
+function getImageSources({ image, children }) {
+  return { android: image, ios: children?.props?.source };
+}
+
 function renderReadyMap(props = {}) {
   render(createMap(props));
   sendMapEvent('mapReady');
 }
 
 describe('markers', () => {
-  test('a pin is a childless image marker', () => {
+  test("a pin's picture is the image prop on Android and a child view on iOS", () => {
     renderReadyMap({ markers: [PIN] });
-    expect(screen.getByTestId('marker-pin')).toHaveProp('image', 'wait-5.png');
-    expect(screen.getByTestId('marker-pin')).toBeEmptyElement();
+    expect(getImageSources(screen.getByTestId('marker-pin').props)).toEqual({
+      [Platform.OS]: 'wait-5.png',
+    });
   });
 
   test.each([
@@ -58,7 +65,8 @@ describe('markers', () => {
 
   test("the user's position is a marker, and the map's own tracking stays off", () => {
     renderReadyMap({ userPosition: { lat: 23, lng: 72 } });
-    expect(screen.getByTestId('marker-user-position')).toHaveProp('image', 'user.png');
+    const { props } = screen.getByTestId('marker-user-position');
+    expect(getImageSources(props)[Platform.OS]).toBe('user.png');
     expect(screen.getByTestId('map')).not.toHaveProp('showsUserLocation');
   });
 
@@ -163,7 +171,8 @@ test('a poll that changes one station re-renders one row and one pin', async () 
     return stores.estimates.getState().pollEstimates(BOUNDS);
   });
 
-  expect(Marker.mock.calls.map(([{ image }]) => image)).toEqual(['wait-45.png']);
+  const sources = Marker.mock.calls.map(([props]) => getImageSources(props)[Platform.OS]);
+  expect(sources).toEqual(['wait-45.png']);
   // Each render of a row renders its tile.
   expect(WaitTile.mock.calls.map(([{ estimate }]) => estimate.stationId)).toEqual(['odhav']);
 });
