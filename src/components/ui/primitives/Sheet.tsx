@@ -60,6 +60,8 @@ export function Sheet({
           backgroundComponent={null}
           enableDynamicSizing={false}
           enableOverDrag={false}
+          // Removes the padding below the screen, which focusing an input can scroll into view.
+          overDragResistanceFactor={0}
           snapPoints={SNAP_POINTS}
         >
           <Pressable accessible={false} aria-hidden onPress={goBack} style={styles.backdrop} />
