@@ -18,7 +18,8 @@ interface StepLayoutProps extends StepProps {
   footer: ReactNode;
 }
 
-const ILLUSTRATION_HEIGHT_RATIO = 0.22;
+/** On a shorter screen the illustration shrinks, so that a step fits without scrolling. */
+const TALL_SCREEN_HEIGHT = 720;
 
 export function StepLayout({
   progress,
@@ -33,7 +34,7 @@ export function StepLayout({
     <Screen header={<StepHeader progress={progress} />} footer={footer}>
       <Column gap="lg" justify="center" style={styles.content}>
         <Column align="center">
-          <Illustration name={illustration} height={height * ILLUSTRATION_HEIGHT_RATIO} />
+          <Illustration name={illustration} height={height >= TALL_SCREEN_HEIGHT ? 180 : 108} />
         </Column>
         <Text variant="display" align="center" role="heading" maxFontSizeMultiplier={1.4}>
           {title}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Tone } from '@/constants/colors';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -29,11 +30,12 @@ export function ListRow({
   isSelected,
   trailing,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const role = isSelected === undefined ? 'button' : 'radio';
   return (
     <Card onPress={onPress} role={role} isSelected={isSelected}>
       <Row gap="md">
-        {icon && <IconTile icon={icon} tone={tone} />}
+        {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
         <Column fill>
           <Text variant="subheading">{title}</Text>
           {description ? (

@@ -49,8 +49,13 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
-  track: { flexDirection: 'row', borderRadius: RADIUS.xl, backgroundColor: colors.fill },
-  target: { flexShrink: 1, padding: SPACING.xs },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.xl,
+    backgroundColor: colors.fill,
+  },
+  target: { maxWidth: '100%', padding: SPACING.xs },
   growing: { flexGrow: 1 },
   segment: {
     flexGrow: 1,

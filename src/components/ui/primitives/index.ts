@@ -1,6 +1,7 @@
 export { BackButton } from './BackButton';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
+export { BannerBody } from './BannerBody';
 export { Button } from './Button';
 export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';

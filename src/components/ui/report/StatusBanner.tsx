@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, Row, Text, type IconName } from '@/components/ui/primitives';
+import { BannerBody, Column, Icon, Row, Text, type IconName } from '@/components/ui/primitives';
 import { TONES, type Tone } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
@@ -24,13 +24,14 @@ export function StatusBanner(props: StatusBannerProps): ReactNode {
   return (
     <Row aria-live="polite" style={[styles.banner, colorStyle]}>
       <Icon name={icon} color={foreground} />
-      <Column fill accessible style={styles.text}>
-        <Text variant="label" color={foreground} numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="caption">{message}</Text>
-      </Column>
-      {children}
+      <BannerBody actions={children}>
+        <Column accessible style={styles.text}>
+          <Text variant="label" color={foreground} numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption">{message}</Text>
+        </Column>
+      </BannerBody>
     </Row>
   );
 }
