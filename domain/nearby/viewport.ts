@@ -1,6 +1,7 @@
 import { clampBounds, getBoundsAround, getBoundsCenter, isInBounds } from '@domain/geo/bounds';
 import type { Bounds } from '@domain/geo/bounds';
 import type { Coordinates } from '@domain/geo/coordinates';
+import { MAX_REPORT_DISTANCE_M } from '@domain/reports/locationCheck';
 import type { Station } from '@domain/stations/station';
 
 import { findNearestStations, NEARBY_RADIUS_KM } from './nearestStations';
@@ -12,6 +13,7 @@ const MARKER_AREA_SCALE = 2;
 
 const LOCAL_VIEW_STATION_COUNT = 6;
 const MIN_LOCAL_VIEW_RADIUS_KM = 1;
+const AT_PUMP_VIEW_RADIUS_KM = 0.5;
 const LOCAL_VIEW_MARGIN_SCALE = 1.25;
 
 /** About 50 km. */
@@ -54,6 +56,9 @@ export function getLocalBounds(stations: readonly Station[], position: Coordinat
     maxCount: LOCAL_VIEW_STATION_COUNT,
     maxDistanceKm: NEARBY_RADIUS_KM,
   }).map(({ distanceKm }) => distanceKm);
+  // The card is taller at a pump, and a wide view of what is left would cluster that pump.
+  const isAtPump = distancesKm.some((distanceKm) => distanceKm * 1000 <= MAX_REPORT_DISTANCE_M);
+  if (isAtPump) return getBoundsAround(position, AT_PUMP_VIEW_RADIUS_KM);
   const radiusKm = Math.max(MIN_LOCAL_VIEW_RADIUS_KM, ...distancesKm);
   return getBoundsAround(position, radiusKm * LOCAL_VIEW_MARGIN_SCALE);
 }

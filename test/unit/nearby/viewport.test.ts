@@ -17,7 +17,7 @@ import {
   getPollBounds,
 } from '@domain/nearby/viewport';
 import { buildStationAt, DRIVER_POSITION } from '@test/builders/nearby';
-import { offsetNorth } from '@test/builders/station';
+import { buildStation, offsetNorth } from '@test/builders/station';
 
 const PHONE_WIDTH_DP = 390;
 const CITY_VIEWPORT = getBoundsAround(DRIVER_POSITION, 10);
@@ -65,6 +65,12 @@ describe('clusters', () => {
 test('the local view of a driver whose nearest station is 20 km away includes it', () => {
   const station = buildStationAt('Highway', 20);
   expect(isInBounds(station, getLocalBounds([station], DRIVER_POSITION))).toBe(true);
+});
+
+test('the local view at a pump leaves out a station 2 km away', () => {
+  const distantStation = buildStation({ id: 'distant', ...offsetNorth(DRIVER_POSITION, 2000) });
+  const bounds = getLocalBounds([buildStation(DRIVER_POSITION), distantStation], DRIVER_POSITION);
+  expect(isInBounds(distantStation, bounds)).toBe(false);
 });
 
 test.each([
