@@ -16,9 +16,7 @@ export function createFirebaseBackend(clients: FirebaseClients): Backend {
   return {
     async callFunction(name, request, options) {
       const callable = httpsCallable<unknown, CallableResponse<typeof name>>(functions, name);
-      // The SDK sends an undefined field as null, which an optional field's schema rejects.
-      const definedFields: unknown = JSON.parse(JSON.stringify(request));
-      return (await awaitRequest(callable(definedFields), options?.timeoutMs)).data;
+      return (await awaitRequest(callable(request), options?.timeoutMs)).data;
     },
     fetchStations: (updatedSince) => fetchStations(firestore, updatedSince),
     account: createFirebaseAccountClient(clients),

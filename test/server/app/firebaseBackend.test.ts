@@ -53,7 +53,7 @@ it('fetches only the stations updated since the given time', async () => {
   expect(await backend.fetchStations(earlier.updatedAt + 1)).toMatchObject([{ id: 'later' }]);
 });
 
-it('omits an undefined field from a callable request', async () => {
+it('answers a callable request that has an undefined optional field', async () => {
   const response = await backend.callFunction(
     'getWaitEstimates',
     { bounds: undefined },
