@@ -58,7 +58,7 @@ export const info = {
     },
     reports: {
       title: 'Your reports',
-      body: 'Others see the wait, the details and your note, but never who sent it or where you stood. The coordinates of a report are erased after 30 days.',
+      body: 'Others see the wait, the details and your note, but never who sent it or where you stood. The coordinates of a report are erased after 30 days. A report that is not sent yet stays on this phone.',
     },
     account: {
       title: 'Your account',
