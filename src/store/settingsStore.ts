@@ -10,7 +10,7 @@ import type { PersistedStore } from './persistedStore';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
-export type Appearance = (typeof APPEARANCES)[number];
+type Appearance = (typeof APPEARANCES)[number];
 
 const schema = z.object({
   language: languageSchema,

@@ -1,4 +1,3 @@
-export { BackButton } from './BackButton';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { BannerBody } from './BannerBody';
@@ -31,6 +30,5 @@ export { Sheet } from './Sheet';
 export { SheetHandle } from './SheetHandle';
 export { Column, Row } from './Stack';
 export { Text } from './Text';
-export { TextField } from './TextField';
 export { ThemedMap } from './ThemedMap';
 export { Touchable } from './Touchable';
