@@ -5,7 +5,7 @@ export const common: typeof en.common = {
   loading: 'લોડ થાય છે',
   tabs: { map: 'નકશો', trip: 'મુસાફરી', saved: 'સાચવેલું', settings: 'સેટિંગ' },
   actions: {
-    allowLocation: 'લોકેશનની મંજૂરી આપો',
+    allowLocation: 'લોકેશન આપો',
     back: 'પાછા',
     cancel: 'રદ કરો',
     clear: 'ભૂંસો',

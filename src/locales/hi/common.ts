@@ -5,7 +5,7 @@ export const common: typeof en.common = {
   loading: 'लोड हो रहा है',
   tabs: { map: 'नक्शा', trip: 'सफ़र', saved: 'सेव किए', settings: 'सेटिंग' },
   actions: {
-    allowLocation: 'लोकेशन की अनुमति दें',
+    allowLocation: 'लोकेशन दें',
     back: 'वापस',
     cancel: 'रद्द करें',
     clear: 'मिटाएँ',
