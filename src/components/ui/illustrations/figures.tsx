@@ -20,13 +20,18 @@ export const ART_COLORS = {
 const { green, darkGreen, mint, yellow, amber, ink, grey, white } = ART_COLORS;
 
 /** Each figure stands with the middle of its base at (`x`, `y`). */
-interface Placement {
+interface Transform {
   x: number;
   y: number;
   scale?: number;
 }
 
-function Placed({ x, y, scale = 1, children }: Placement & { children: ReactNode }): ReactNode {
+function TransformGroup({
+  x,
+  y,
+  scale = 1,
+  children,
+}: Transform & { children: ReactNode }): ReactNode {
   return <G transform={`translate(${x} ${y}) scale(${scale})`}>{children}</G>;
 }
 
@@ -39,9 +44,9 @@ function Wheel({ x }: { x: number }): ReactNode {
   );
 }
 
-export function Rickshaw(placement: Placement): ReactNode {
+export function Rickshaw(transform: Transform): ReactNode {
   return (
-    <Placed {...placement}>
+    <TransformGroup {...transform}>
       <Path d="M-24-60h46l8 26v20h-54z" fill={darkGreen} />
       <Path d="M21-61h8l11 26H27z" fill={mint} />
       <Path d="M-47-36v-20q0-16 16-16h50q9 0 12 11h-47q-7 0-7 7v18z" fill={yellow} />
@@ -52,13 +57,13 @@ export function Rickshaw(placement: Placement): ReactNode {
       <Circle cx={44} cy={-28} r={3.5} fill={yellow} />
       <Wheel x={-29} />
       <Wheel x={37} />
-    </Placed>
+    </TransformGroup>
   );
 }
 
-export function Car(placement: Placement): ReactNode {
+export function Car(transform: Transform): ReactNode {
   return (
-    <Placed {...placement}>
+    <TransformGroup {...transform}>
       <Path
         d="M-54-17v-14l8-17q2-5 8-5h46q5 0 9 4l14 15 16 3q8 2 8 9v5q0 6-6 6h-97q-6 0-6-6z"
         fill={green}
@@ -68,14 +73,14 @@ export function Car(placement: Placement): ReactNode {
       <Rect x={-8} y={-29} width={8} height={2.5} rx={1} fill={darkGreen} />
       <Wheel x={-32} />
       <Wheel x={32} />
-    </Placed>
+    </TransformGroup>
   );
 }
 
-export function Pump(placement: Placement): ReactNode {
+export function Pump(transform: Transform): ReactNode {
   const { colors } = useTheme();
   return (
-    <Placed {...placement}>
+    <TransformGroup {...transform}>
       <Path
         d="M20-34h4q6 0 6 6v8a5 5 0 0 0 10 0v-34l-8-9"
         fill="none"
@@ -89,7 +94,7 @@ export function Pump(placement: Placement): ReactNode {
       <Path d="M-8-65H8M-8-59H2" stroke={darkGreen} strokeWidth={3} strokeLinecap="round" />
       <Path d="M0-43q9 10 9 16a9 9 0 0 1-18 0q0-6 9-16z" fill={yellow} />
       <Rect x={-26} y={-8} width={52} height={8} rx={3} fill={darkGreen} />
-    </Placed>
+    </TransformGroup>
   );
 }
 
@@ -100,14 +105,14 @@ const PIN_SYMBOLS = {
   plus: 'M0-33v14M-7-26H7',
 };
 
-interface PinProps extends Placement {
+interface PinProps extends Transform {
   color: string;
   symbol: keyof typeof PIN_SYMBOLS;
 }
 
-export function Pin({ color, symbol, ...placement }: PinProps): ReactNode {
+export function Pin({ color, symbol, ...transform }: PinProps): ReactNode {
   return (
-    <Placed {...placement}>
+    <TransformGroup {...transform}>
       <Path
         d="M-7-44H7q11 0 11 11v14Q18-8 7-8L0 0l-7-8q-11 0-11-11v-14q0-11 11-11z"
         fill={color}
@@ -116,7 +121,7 @@ export function Pin({ color, symbol, ...placement }: PinProps): ReactNode {
         strokeLinejoin="round"
       />
       <Stroke d={PIN_SYMBOLS[symbol]} color={white} width={4} />
-    </Placed>
+    </TransformGroup>
   );
 }
 
